@@ -1,0 +1,72 @@
+import { addDays, type CalendarDay } from '@carryfolio/contract/calendarDay';
+import type { BillKind } from '@carryfolio/contract/books';
+import type { SnapshotReader } from '../Cache';
+import {
+  PAGE_SIZE,
+  type BillFilter,
+  type BillRow,
+  type BillTotals,
+  type OverdueRange,
+} from '../rows';
+import {
+  matchSearch,
+  selectAggregate,
+  selectLedgerColumn,
+  selectRows,
+  type Condition,
+} from './query';
+
+function matchOverdueRange({ fromDays, toDays }: OverdueRange, today: CalendarDay): Condition[] {
+  const conditions: Condition[] = [];
+  // A bill that is not yet due is 0 days overdue, so a range from 0 has no latest due date.
+  if (fromDays > 0) conditions.push(['due_date <= ?', addDays(today, -fromDays)]);
+  if (toDays !== null) conditions.push(['due_date >= ?', addDays(today, -toDays)]);
+  return conditions;
+}
+
+function matchFilter({
+  kind,
+  today,
+  overdueRange,
+  search = '',
+  ledgerId,
+}: BillFilter): Condition[] {
+  const conditions: Condition[] = [['kind = ?', kind], ...matchSearch(search)];
+  if (overdueRange) conditions.push(...matchOverdueRange(overdueRange, today));
+  if (ledgerId !== undefined) conditions.push(['ledger_id = ?', ledgerId]);
+  return conditions;
+}
+
+/** Without statistics, SQLite would scan the primary key for one party's bills. */
+function getSource({ ledgerId }: BillFilter): string {
+  return ledgerId === undefined ? 'bills' : 'bills INDEXED BY bills_by_ledger';
+}
+
+/** Oldest due date first, then push order. */
+export function listBills(
+  reader: SnapshotReader,
+  filter: BillFilter,
+  after: BillRow | null,
+): Promise<BillRow[]> {
+  const select = `
+    SELECT position, id, ledger_id AS ledgerId, ${selectLedgerColumn('bills', 'name')} AS partyName,
+           bill_no AS billNo, bill_date AS billDate, due_date AS dueDate,
+           pending_amount AS pendingAmount
+    FROM ${getSource(filter)}`;
+  const conditions = matchFilter(filter);
+  if (after) conditions.unshift(['(due_date, position) > (?, ?)', after.dueDate, after.position]);
+  return selectRows(reader, select, conditions, `ORDER BY due_date, position LIMIT ${PAGE_SIZE}`);
+}
+
+export function getBillTotals(reader: SnapshotReader, filter: BillFilter): Promise<BillTotals> {
+  const select = `
+    SELECT count(*) AS billCount, coalesce(sum(pending_amount), 0) AS total
+    FROM ${getSource(filter)}`;
+  return selectAggregate(reader, select, matchFilter(filter));
+}
+
+export async function countParties(reader: SnapshotReader, kind: BillKind): Promise<number> {
+  const select = 'SELECT count(DISTINCT ledger_id) AS partyCount FROM bills';
+  return (await selectAggregate<{ partyCount: number }>(reader, select, [['kind = ?', kind]]))
+    .partyCount;
+}

@@ -23,3 +23,7 @@ export function listModuleSets(): Module[][] {
   }
   return subsets;
 }
+
+export function intersectModules(modules: readonly Module[], granted: readonly string[]): Module[] {
+  return modules.filter((module) => granted.includes(module));
+}

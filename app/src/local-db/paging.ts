@@ -5,17 +5,18 @@ export function getNextCursor<Row>(rows: Row[]): Row | undefined {
   return rows[PAGE_SIZE - 1];
 }
 
-/** Reads consecutive pages until the list ends or `maxRowCount` rows are read. */
-export async function collectPages<Row>(
+/** Reads and converts consecutive pages until the list ends or `maxRowCount` rows are read. */
+export async function collectPages<Row, Result>(
   readPage: (after: Row | null) => Promise<Row[]>,
+  convertRow: (row: Row) => Result,
   maxRowCount = Infinity,
-): Promise<Row[]> {
-  const rows: Row[] = [];
+): Promise<Result[]> {
+  const results: Result[] = [];
   let cursor: Row | null | undefined = null;
-  while (cursor !== undefined && rows.length < maxRowCount) {
-    const page = await readPage(cursor);
-    rows.push(...page);
-    cursor = getNextCursor(page);
+  while (cursor !== undefined && results.length < maxRowCount) {
+    const rows = await readPage(cursor);
+    results.push(...rows.map(convertRow));
+    cursor = getNextCursor(rows);
   }
-  return rows.slice(0, maxRowCount);
+  return results.slice(0, maxRowCount);
 }

@@ -74,17 +74,10 @@ export interface ProductFilter {
   order: ItemOrder;
 }
 
-/** An inclusive range of days overdue. A bill that is not yet due is 0 days overdue. */
-export interface OverdueRange {
-  fromDays: number;
-  /** Null means no upper bound. */
-  toDays: number | null;
-}
-
 export interface BillFilter {
   kind: BillKind;
-  today: CalendarDay;
-  overdueRange?: OverdueRange;
+  /** Either end may be open. */
+  dueDates?: Partial<DateRange>;
   search?: string;
   ledgerId?: string;
 }

@@ -1,38 +1,12 @@
-import { addDays, type CalendarDay } from '@carryfolio/contract/calendarDay';
 import type { BillKind } from '@carryfolio/contract/books';
 import type { SnapshotReader } from '../Cache';
-import {
-  PAGE_SIZE,
-  type BillFilter,
-  type BillRow,
-  type BillTotals,
-  type OverdueRange,
-} from '../rows';
-import {
-  matchSearch,
-  selectAggregate,
-  selectLedgerColumn,
-  selectRows,
-  type Condition,
-} from './query';
+import { PAGE_SIZE, type BillFilter, type BillRow, type BillTotals } from '../rows';
+import { matchSearch, selectOneRow, selectLedgerColumn, selectRows, type Condition } from './query';
 
-function matchOverdueRange({ fromDays, toDays }: OverdueRange, today: CalendarDay): Condition[] {
-  const conditions: Condition[] = [];
-  // A bill that is not yet due is 0 days overdue, so a range from 0 has no latest due date.
-  if (fromDays > 0) conditions.push(['due_date <= ?', addDays(today, -fromDays)]);
-  if (toDays !== null) conditions.push(['due_date >= ?', addDays(today, -toDays)]);
-  return conditions;
-}
-
-function matchFilter({
-  kind,
-  today,
-  overdueRange,
-  search = '',
-  ledgerId,
-}: BillFilter): Condition[] {
+function matchFilter({ kind, dueDates, search = '', ledgerId }: BillFilter): Condition[] {
   const conditions: Condition[] = [['kind = ?', kind], ...matchSearch(search)];
-  if (overdueRange) conditions.push(...matchOverdueRange(overdueRange, today));
+  if (dueDates?.from) conditions.push(['due_date >= ?', dueDates.from]);
+  if (dueDates?.to) conditions.push(['due_date <= ?', dueDates.to]);
   if (ledgerId !== undefined) conditions.push(['ledger_id = ?', ledgerId]);
   return conditions;
 }
@@ -62,11 +36,11 @@ export function getBillTotals(reader: SnapshotReader, filter: BillFilter): Promi
   const select = `
     SELECT count(*) AS billCount, coalesce(sum(pending_amount), 0) AS total
     FROM ${getSource(filter)}`;
-  return selectAggregate(reader, select, matchFilter(filter));
+  return selectOneRow(reader, select, matchFilter(filter));
 }
 
 export async function countParties(reader: SnapshotReader, kind: BillKind): Promise<number> {
   const select = 'SELECT count(DISTINCT ledger_id) AS partyCount FROM bills';
-  return (await selectAggregate<{ partyCount: number }>(reader, select, [['kind = ?', kind]]))
+  return (await selectOneRow<{ partyCount: number }>(reader, select, [['kind = ?', kind]]))
     .partyCount;
 }

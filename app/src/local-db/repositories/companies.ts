@@ -1,8 +1,9 @@
 import { intersectModules } from '@carryfolio/contract/modules';
 import type { Company, ListedCompany } from '@carryfolio/contract/phoneApi';
 import type { SqlConnection } from '../../core/services';
-import type { CachedCompany } from '../Cache';
+import type { CachedCompany, SnapshotReader } from '../Cache';
 import { runTransaction } from '../transaction';
+import { selectOneRow } from './query';
 
 interface CompanyRecord {
   listing_json: string;
@@ -120,4 +121,14 @@ export async function findPublishedSnapshotId(
     [companyId],
   );
   return record?.snapshot_id ?? null;
+}
+
+/** Returns the company's name and the time at which the desktop pushed the reader's snapshot. */
+export function getSnapshotOrigin(
+  reader: SnapshotReader,
+): Promise<{ companyName: string; pushedAt: number }> {
+  const select = `
+    SELECT company_json ->> 'name' AS companyName, pushed_at AS pushedAt
+    FROM companies JOIN snapshots ON snapshots.id = snapshot_id`;
+  return selectOneRow(reader, select, []);
 }

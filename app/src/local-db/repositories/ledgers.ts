@@ -1,7 +1,7 @@
 import type { Hundredths } from '@carryfolio/contract/amount';
 import type { SnapshotReader } from '../Cache';
 import type { LedgerFilter, LedgerRow } from '../rows';
-import { countRows, matchSearch, selectAggregate, selectPage, type Condition } from './query';
+import { countRows, matchSearch, selectOneRow, selectPage, type Condition } from './query';
 
 export interface LedgerTotals {
   ledgerCount: number;
@@ -39,5 +39,5 @@ export function getLedgerTotals(
            coalesce(sum(max(closing_balance, 0)), 0) AS totalDebit,
            coalesce(sum(max(-closing_balance, 0)), 0) AS totalCredit
     FROM ledgers`;
-  return selectAggregate(reader, select, matchFilter(filter));
+  return selectOneRow(reader, select, matchFilter(filter));
 }

@@ -25,8 +25,8 @@ export function selectRows<Row>(
   );
 }
 
-/** Runs an aggregate `select`, which always returns one row. */
-export async function selectAggregate<Row>(
+/** Runs a `select` that always returns one row, such as an aggregate. */
+export async function selectOneRow<Row>(
   reader: SnapshotReader,
   select: string,
   conditions: Condition[],
@@ -41,7 +41,7 @@ export async function countRows(
   conditions: Condition[],
 ): Promise<number> {
   const select = `SELECT count(*) AS rowCount FROM ${table}`;
-  return (await selectAggregate<{ rowCount: number }>(reader, select, conditions)).rowCount;
+  return (await selectOneRow<{ rowCount: number }>(reader, select, conditions)).rowCount;
 }
 
 /** Selects the page that follows `after`, whose `position` is a value of `sortColumn`. */

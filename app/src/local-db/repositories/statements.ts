@@ -165,10 +165,10 @@ export async function listBalancePoints(
   rowCount: number,
 ): Promise<BalancePoint[]> {
   if (rowCount <= MAX_CHARTED_ROW_COUNT) {
-    const rows = await collectPages<StatementRow>((after) =>
-      listStatementRows(reader, filter, after),
+    return collectPages(
+      (after: StatementRow | null) => listStatementRows(reader, filter, after),
+      (row) => ({ date: row.date, balance: row.runningBalance }),
     );
-    return rows.map((row) => ({ date: row.date, balance: row.runningBalance }));
   }
   const openingBalance = await getOpeningBalance(reader, filter.ledgerId);
   const pages = await selectRows<{ date: CalendarDay; movement: Hundredths }>(

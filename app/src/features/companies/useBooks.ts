@@ -1,0 +1,76 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { SnapshotReader } from '../../local-db/Cache';
+import { getNextCursor } from '../../local-db/paging';
+import { reportFailure } from '../runtime/failureHandling';
+import { useRuntime } from '../runtime/useRuntime';
+import { BOOKS_QUERY_KEY } from './companyStore';
+import type { ListSource } from './ListSource';
+import { useOpenCompany } from './useCompany';
+
+type BooksQuery<Result> = (reader: SnapshotReader) => Promise<Result>;
+
+function useBooksReader(key: unknown[]) {
+  const runtime = useRuntime();
+  const companyId = useOpenCompany().id;
+  async function readBooks<Result>(query: BooksQuery<Result>): Promise<Result> {
+    try {
+      return await runtime.cache.read(companyId, query);
+    } catch (error) {
+      reportFailure(runtime, error, 'storage');
+      throw error;
+    }
+  }
+  return { queryKey: [...BOOKS_QUERY_KEY, companyId, ...key], readBooks };
+}
+
+/** Runs `query` on the open company. `key` must contain every value that `query` depends on. */
+export function useBooksQuery<Result>(key: unknown[], query: BooksQuery<Result>) {
+  const { queryKey, readBooks } = useBooksReader(key);
+  return useQuery({ queryKey, queryFn: () => readBooks(query) });
+}
+
+export interface PagedList<Row, Summary> {
+  status: 'loading' | 'error' | 'missing' | 'ready';
+  rows: Row[];
+  summary: Summary | null;
+  loadMore(): void;
+  retry(): void;
+}
+
+export function usePagedList<Row, Summary>(
+  source: ListSource<Row, Summary>,
+): PagedList<Row, Summary> {
+  const { queryKey, readBooks } = useBooksReader(source.key);
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    initialPageParam: null as Row | null,
+    // The summary is read together with the first page, so both come from one snapshot.
+    queryFn: ({ pageParam }) =>
+      readBooks(async (reader) => {
+        const after = pageParam as Row | null;
+        const summary = after === null ? await source.readSummary(reader) : undefined;
+        return { summary, rows: summary === null ? [] : await source.readRows(reader, after) };
+      }),
+    getNextPageParam: (page) => getNextCursor(page.rows),
+    placeholderData: keepPreviousData,
+  });
+
+  const pages = isError ? undefined : data?.pages;
+  const rows = useMemo(() => pages?.flatMap((page) => page.rows) ?? [], [pages]);
+  const summary = pages?.[0]?.summary ?? null;
+
+  function getStatus() {
+    if (!pages) return isError ? 'error' : 'loading';
+    return summary === null ? 'missing' : 'ready';
+  }
+
+  return {
+    status: getStatus(),
+    rows,
+    summary,
+    // Cancelling a refetch here would append the new snapshot's page to the old one's pages.
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    retry: () => void refetch(),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Hundredths } from '@carryfolio/contract/amount';
+import { formatDateRange, formatDay } from '../../core/format/dates';
+import { formatBalance, formatMoney, type MoneyLocale } from '../../core/format/numbers';
+import { getLedgerTotals } from '../../local-db/repositories/ledgers';
+import type { LedgerFilter, StatementFilter } from '../../local-db/rows';
+import { defineReport, describeSearch, type ReportReader } from '../sharing/Report';
+import { explainBalance, LEDGER_GROUP_STYLES } from './ledgerLabels';
+import { createLedgerSource, createStatementSource } from './ledgerSources';
+
+export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale): ReportReader {
+  return defineReport({
+    source: {
+      ...createLedgerSource(filter),
+      readSummary: (reader) => getLedgerTotals(reader, filter),
+    },
+    columns: [
+      { label: 'Ledger', kind: 'text', formatCell: (row) => row.name },
+      { label: 'Group', kind: 'text', formatCell: (row) => LEDGER_GROUP_STYLES[row.group].label },
+      {
+        label: 'Status',
+        kind: 'text',
+        formatCell: (row) => explainBalance(row.group, row.closingBalance)?.label ?? '',
+      },
+      {
+        label: 'Balance',
+        kind: 'figure',
+        formatCell: (row) => formatBalance(row.closingBalance, locale),
+      },
+    ],
+    describeSummary: ({ ledgerCount, totalDebit, totalCredit }) => ({
+      title: 'Ledgers',
+      filters: [
+        filter.group ? LEDGER_GROUP_STYLES[filter.group].pluralLabel : 'All groups',
+        ...describeSearch(filter.search),
+      ],
+      rowCount: ledgerCount,
+      totals: [
+        { label: 'Total Dr', value: formatMoney(totalDebit, locale) },
+        { label: 'Total Cr', value: formatMoney(totalCredit, locale) },
+        { label: 'Net balance', value: formatBalance(totalDebit - totalCredit, locale) },
+      ],
+    }),
+  });
+}
+
+export function defineStatementReport(filter: StatementFilter, locale: MoneyLocale): ReportReader {
+  const formatNonZero = (amount: Hundredths) => (amount === 0 ? '' : formatMoney(amount, locale));
+  return defineReport({
+    source: createStatementSource(filter),
+    columns: [
+      { label: 'Date', kind: 'date', formatCell: (row) => formatDay(row.date) },
+      { label: 'Voucher', kind: 'text', formatCell: (row) => row.voucherType },
+      { label: 'No.', kind: 'text', formatCell: (row) => row.voucherNo },
+      { label: 'Narration', kind: 'text', formatCell: (row) => row.narration },
+      { label: 'Debit', kind: 'figure', formatCell: (row) => formatNonZero(row.debit) },
+      { label: 'Credit', kind: 'figure', formatCell: (row) => formatNonZero(row.credit) },
+      {
+        label: 'Balance',
+        kind: 'figure',
+        formatCell: (row) => formatBalance(row.runningBalance, locale),
+      },
+    ],
+    describeSummary: (statement) => ({
+      title: 'Ledger Statement',
+      subject: statement.party.name,
+      filters: [formatDateRange(filter)],
+      rowCount: statement.rowCount,
+      opening: { label: 'Opening balance', value: formatBalance(statement.openingBalance, locale) },
+      totals: [
+        { label: 'Total debit', value: formatMoney(statement.totalDebit, locale) },
+        { label: 'Total credit', value: formatMoney(statement.totalCredit, locale) },
+        { label: 'Closing balance', value: formatBalance(statement.closingBalance, locale) },
+      ],
+    }),
+  });
+}

@@ -1,0 +1,60 @@
+import type { Hundredths } from '@carryfolio/contract/amount';
+import type { DateRange } from '@carryfolio/contract/calendarDay';
+import { getBillTotals } from '../../local-db/repositories/bills';
+import { findParty } from '../../local-db/repositories/contacts';
+import { listLedgers } from '../../local-db/repositories/ledgers';
+import {
+  getStatementSummary,
+  listBalancePoints,
+  listStatementRows,
+} from '../../local-db/repositories/statements';
+import type {
+  BalancePoint,
+  LedgerFilter,
+  LedgerRow,
+  Party,
+  StatementFilter,
+  StatementRow,
+  StatementSummary,
+} from '../../local-db/rows';
+import type { ListSource } from '../companies/ListSource';
+
+export interface Statement extends StatementSummary {
+  range: DateRange;
+  party: Party;
+  /** Starts at the opening balance and ends at the closing balance. */
+  balancePoints: BalancePoint[];
+  /** The sum of the party's receivable bills. */
+  receivableTotal: Hundredths;
+}
+
+/** The screen shows no totals, so the summary is only the filter. */
+export function createLedgerSource(filter: LedgerFilter): ListSource<LedgerRow, LedgerFilter> {
+  return {
+    key: ['ledgers', filter],
+    readSummary: async () => filter,
+    readRows: (reader, after) => listLedgers(reader, filter, after),
+  };
+}
+
+export function createStatementSource(
+  filter: StatementFilter,
+): ListSource<StatementRow, Statement> {
+  const { ledgerId, ...range } = filter;
+  return {
+    key: ['statement', filter],
+    readRows: (reader, after) => listStatementRows(reader, filter, after),
+    async readSummary(reader) {
+      const party = await findParty(reader, ledgerId);
+      if (!party) return null;
+      const summary = await getStatementSummary(reader, filter);
+      const balancePoints = [
+        { date: range.from, balance: summary.openingBalance },
+        ...(await listBalancePoints(reader, filter, summary.rowCount)),
+        { date: range.to, balance: summary.closingBalance },
+      ];
+      const receivables = await getBillTotals(reader, { kind: 'receivable', ledgerId });
+      return { ...summary, range, party, balancePoints, receivableTotal: receivables.total };
+    },
+  };
+}

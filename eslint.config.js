@@ -30,7 +30,7 @@ const APP_LAYERS = {
   screens: ['features', 'connectivity', 'components', 'theme', 'local-db', 'core'],
   features: ['connectivity', 'theme', 'local-db', 'core'],
   connectivity: ['core'],
-  components: ['theme'],
+  components: ['theme', 'core'],
   theme: [],
   'local-db': ['core'],
   core: [],

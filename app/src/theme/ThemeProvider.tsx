@@ -9,6 +9,7 @@ import {
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
+import { ReducedMotionProvider } from './reducedMotion';
 import { FONTS, PALETTES, type Palette } from './tokens';
 import { PaletteContext } from './useColors';
 
@@ -55,7 +56,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
     <PaletteContext value={colors}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        {children}
+        <ReducedMotionProvider>{children}</ReducedMotionProvider>
       </PaperProvider>
     </PaletteContext>
   );

@@ -10,3 +10,5 @@ export const FONT_FILES = {
   Inter_800ExtraBold,
   ...Ionicons.font,
 };
+
+export const PRINT_FONT_FILES = { regular: Inter_400Regular, semiBold: Inter_600SemiBold };

@@ -58,6 +58,7 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   hero: { fontFamily: FONTS.extraBold, fontSize: 32, letterSpacing: -0.8 },
   title: { fontFamily: FONTS.extraBold, fontSize: 24, letterSpacing: -0.5 },
+  total: { fontFamily: FONTS.extraBold, fontSize: 20, letterSpacing: -0.4 },
   header: { fontFamily: FONTS.extraBold, fontSize: 17, letterSpacing: -0.2 },
   amount: { fontFamily: FONTS.extraBold, fontSize: 15, letterSpacing: -0.2 },
   row: { fontFamily: FONTS.semiBold, fontSize: 15, letterSpacing: -0.1 },

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconWell } from './IconWell';
+import { Column, Row } from './layout';
+import { ListRow } from './ListItem';
+
+export interface MenuRowProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  detail?: string;
+  onPress?(): void;
+  /** A control at the end of the row. */
+  children?: ReactNode;
+}
+
+export function MenuRow({ icon, tone = 'action', label, detail, onPress, children }: MenuRowProps) {
+  return (
+    <ListRow leading={<IconWell icon={icon} tone={tone} />} onPress={onPress}>
+      <Row gap={8} wraps>
+        <Column gap={2} style={styles.text}>
+          <AppText variant="row">{label}</AppText>
+          {!!detail && (
+            <AppText variant="detail" color="muted">
+              {detail}
+            </AppText>
+          )}
+        </Column>
+        {children}
+        {onPress && <Icon name="chevron-forward-outline" color="muted" />}
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 } });

@@ -98,3 +98,10 @@ export async function reopenCache(runtime: Runtime): Promise<void> {
   await reloadCompanies(runtime);
   runtime.companyStore.setState({ isCacheUnreadable: false });
 }
+
+/** Replaces an unreadable cache with an empty one. */
+export async function replaceCache(runtime: Runtime): Promise<void> {
+  cancelSync(runtime);
+  await runtime.cache.wipe();
+  await reopenCache(runtime);
+}

@@ -12,7 +12,7 @@ type BooksQuery<Result> = (reader: SnapshotReader) => Promise<Result>;
 
 function useBooksReader(key: unknown[]) {
   const runtime = useRuntime();
-  const companyId = useOpenCompany().id;
+  const { id: companyId, modules } = useOpenCompany();
   async function readBooks<Result>(query: BooksQuery<Result>): Promise<Result> {
     try {
       return await runtime.cache.read(companyId, query);
@@ -21,21 +21,40 @@ function useBooksReader(key: unknown[]) {
       throw error;
     }
   }
-  return { queryKey: [...BOOKS_QUERY_KEY, companyId, ...key], readBooks };
+  // With `modules` in the key, a newly granted tile never shows a figure read before the grant.
+  return { queryKey: [...BOOKS_QUERY_KEY, companyId, modules, ...key], readBooks };
+}
+
+export interface ReadState {
+  status: 'loading' | 'error' | 'missing' | 'ready';
+  retry(): void;
+}
+
+function getReadStatus(value: unknown, isError: boolean): ReadState['status'] {
+  if (isError) return 'error';
+  if (value === undefined) return 'loading';
+  return value === null ? 'missing' : 'ready';
 }
 
 /** Runs `query` on the open company. `key` must contain every value that `query` depends on. */
-export function useBooksQuery<Result>(key: unknown[], query: BooksQuery<Result>) {
+export function useBooksQuery<Result>(
+  key: unknown[],
+  query: BooksQuery<Result | null>,
+): ReadState & { data: Result | null } {
   const { queryKey, readBooks } = useBooksReader(key);
-  return useQuery({ queryKey, queryFn: () => readBooks(query) });
+  const { data, isError, refetch } = useQuery({ queryKey, queryFn: () => readBooks(query) });
+  return {
+    status: getReadStatus(data, isError),
+    data: isError ? null : (data ?? null),
+    retry: () => void refetch(),
+  };
 }
 
-export interface PagedList<Row, Summary> {
-  status: 'loading' | 'error' | 'missing' | 'ready';
+export interface PagedList<Row, Summary> extends ReadState {
   rows: Row[];
   summary: Summary | null;
+  hasMore: boolean;
   loadMore(): void;
-  retry(): void;
 }
 
 export function usePagedList<Row, Summary>(
@@ -58,17 +77,13 @@ export function usePagedList<Row, Summary>(
 
   const pages = isError ? undefined : data?.pages;
   const rows = useMemo(() => pages?.flatMap((page) => page.rows) ?? [], [pages]);
-  const summary = pages?.[0]?.summary ?? null;
-
-  function getStatus() {
-    if (!pages) return isError ? 'error' : 'loading';
-    return summary === null ? 'missing' : 'ready';
-  }
+  const summary = pages?.[0]?.summary;
 
   return {
-    status: getStatus(),
+    status: getReadStatus(summary, isError),
     rows,
-    summary,
+    summary: summary ?? null,
+    hasMore: hasNextPage,
     // Cancelling a refetch here would append the new snapshot's page to the old one's pages.
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
     retry: () => void refetch(),

@@ -13,12 +13,16 @@ export const LEDGER_GROUP_STYLES: Record<
   other: { label: 'Other', pluralLabel: 'Other', tone: 'muted' },
 };
 
+export function isPartyGroup(group: LedgerGroup): boolean {
+  return group === 'customer' || group === 'supplier';
+}
+
 /** Returns plain words for a party's balance, or null for a ledger that is not a party. */
 export function explainBalance(
   group: LedgerGroup,
   balance: Hundredths,
 ): { label: string; tone: Tone } | null {
-  if (group !== 'customer' && group !== 'supplier') return null;
+  if (!isPartyGroup(group)) return null;
   if (balance === 0) return { label: 'Settled', tone: 'muted' };
   if (group === 'customer') {
     return balance > 0

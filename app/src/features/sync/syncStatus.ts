@@ -30,3 +30,7 @@ export function getCompanySyncState(
   if (!company.isDownloaded) return { ...idle, status: 'never' };
   return { ...idle, status: isStale ? 'stale' : 'ready' };
 }
+
+export function describeDownload(percent: number | null): string {
+  return percent === null ? 'Downloading…' : `Downloading… ${percent}%`;
+}

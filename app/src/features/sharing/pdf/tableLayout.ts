@@ -13,8 +13,12 @@ export function estimateCellWidth(text: string): number {
  * Dates and figures get their `contentWidths`. The columns that can wrap share the rest: the
  * narrow ones get what they need, and the widest gets the remainder.
  */
-export function allocateColumnWidths(columns: Column[], contentWidths: number[]): number[] {
-  const slack = CONTENT_WIDTH - contentWidths.reduce((sum, width) => sum + width, 0);
+export function allocateColumnWidths(
+  columns: Column[],
+  contentWidths: number[],
+  tableWidth = CONTENT_WIDTH,
+): number[] {
+  const slack = tableWidth - contentWidths.reduce((sum, width) => sum + width, 0);
   if (slack >= 0) return contentWidths.map((width) => width + slack / columns.length);
 
   const wrappable = contentWidths

@@ -14,7 +14,7 @@ const WIDTH_CLASSES: [RegExp, number][] = [
   [/[0-9₹$€£¥]/, 0.66],
   [/[ -~]/, 0.77],
   [/[\u00c0-\u052f]/, 0.85],
-  [/[\u0590-\u06ff\u0900-\u0aff]/, 0.8],
+  [/[\u0590-\u0aff]/, 0.8],
   [/[\u3000-\ud7af]/, 1],
 ];
 const DEFAULT_WIDTH = 1.35;

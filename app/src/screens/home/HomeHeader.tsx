@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/layout';
+import { Mark } from '../../components/Mark';
+import { Touchable } from '../../components/Touchable';
+import { formatYearSpan } from '../../core/format/dates';
+import { joinDetails, joinSpoken } from '../../core/format/text';
+import { useOpenCompany } from '../../features/companies/useCompany';
+import { getYearRange } from '../../features/ledgers/statementRange';
+import { useSession } from '../../features/session/useSession';
+import { SPACING } from '../../theme/tokens';
+import { useAppNavigation } from '../routes';
+import { HomeMenu } from './HomeMenu';
+
+/** Content scrolls this far under the header, behind its round corners. */
+export const HEADER_OVERLAP = 20;
+
+export function HomeHeader() {
+  const navigation = useAppNavigation();
+  const company = useOpenCompany();
+  const session = useSession();
+  const { top } = useSafeAreaInsets();
+  const year = formatYearSpan(getYearRange(company));
+  return (
+    // The card extends under the status bar.
+    <Card variant="hero" style={[styles.card, { marginTop: -top, paddingTop: top + SPACING.card }]}>
+      <Mark size={44} />
+      <Touchable
+        aria-label={joinSpoken('Switch company', company.name, year)}
+        onPress={() => navigation.navigate('SwitchCompany')}
+        style={styles.switcher}
+      >
+        <AppText variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {joinDetails(`Hello, ${session?.displayName}`, year)}
+        </AppText>
+        <Row gap={4}>
+          <AppText
+            variant="header"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            style={styles.name}
+          >
+            {company.name}
+          </AppText>
+          <Icon name="chevron-down-outline" size={16} />
+        </Row>
+      </Touchable>
+      <HomeMenu />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.screen,
+    marginBottom: -HEADER_OVERLAP,
+    padding: SPACING.card,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+  switcher: { flex: 1, justifyContent: 'center', gap: 1 },
+  name: { flexShrink: 1 },
+});

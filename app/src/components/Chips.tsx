@@ -24,7 +24,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
       onPress={onPress}
       style={[styles.chip, { backgroundColor, borderColor }]}
     >
-      <AppText variant="label" color={isSelected ? 'onAction' : 'muted'} isCentered>
+      <AppText variant="badge" color={isSelected ? 'onAction' : 'muted'} isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
     flexShrink: 1,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: RADII.chip,
   },

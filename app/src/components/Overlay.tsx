@@ -26,7 +26,6 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <OverlayCountContext value={setOverlayCount}>
       <Portal.Host>
-        {' '}
         <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>

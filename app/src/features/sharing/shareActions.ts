@@ -7,6 +7,8 @@ import type { ReportReader } from './Report';
 import { buildReportText, MAX_TEXT_ROW_COUNT } from './reportText';
 
 export const MAX_PDF_ROW_COUNT = 20_000;
+/** The rest of the progress stands for printing, which reports none. */
+const LAYOUT_PERCENT = 90;
 
 export class TooManyRowsError extends Error {
   readonly rowCount: number;
@@ -21,7 +23,8 @@ export interface ShareRequest {
   companyId: string;
   readReport: ReportReader;
   signal: AbortSignal;
-  onProgress?(fraction: number): void;
+  /** Reports 100 when the PDF is complete, before the share sheet opens. */
+  onProgress?(percent: number): void;
 }
 
 export async function shareAsText(
@@ -49,11 +52,17 @@ export async function shareAsPdf(
 
   const fonts = await pdfPrinter.loadFonts();
   const hasWatermark = settingsStore.getState().watermarkOn;
-  const html = await buildReportHtml(report, { fonts, hasWatermark, signal, onProgress });
+  const html = await buildReportHtml(report, {
+    fonts,
+    hasWatermark,
+    signal,
+    onProgress: (fraction) => onProgress?.(Math.round(fraction * LAYOUT_PERCENT)),
+  });
   const fileName = buildFileName(report, toLocalDay(new Date(clock.now())), 'pdf');
   const fileUri = await pdfPrinter.printToFile(html, fileName);
   // Printing cannot be interrupted, so the file can appear after a sign-out has deleted the rest.
   if (signal.aborted) await temporaryFiles.deleteFile(fileUri);
   throwIfAborted(signal);
+  onProgress?.(100);
   await shareSheet.sharePdf(fileUri, report.title);
 }

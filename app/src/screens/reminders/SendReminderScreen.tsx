@@ -98,10 +98,7 @@ export function SendReminderScreen({ route, navigation }: ScreenProps<'SendRemin
                 />
               ))}
             </ChipGroup>
-            <MessagePreview
-              text={text}
-              caption="Opens in your messaging app. MMS adds a picture of the bills."
-            />
+            <MessagePreview text={text} caption="MMS adds a picture of the pending bills" />
           </>
         )}
       </ScrollContent>

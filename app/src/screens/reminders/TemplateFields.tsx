@@ -19,7 +19,7 @@ import {
 import { useToday } from '../../features/runtime/useRuntime';
 import { MessagePreview } from './MessagePreview';
 
-const EXAMPLE_PARTY = 'Your customer';
+const EXAMPLE_PARTY = 'Example Traders';
 const EXAMPLE_AMOUNT = 2_500_00;
 
 function CharacterCount({ text, maxLength }: { text: string; maxLength: number }) {

@@ -16,9 +16,6 @@ import {
   TooManyRowsError,
 } from '../../features/sharing/shareActions';
 
-/** The rest of the bar stands for printing, which reports no progress. */
-const LAYOUT_PERCENT = 90;
-
 /** Returns the permitted share actions, and a progress dialog for the screen to render. */
 export function useSharing(readReport: ReportReader) {
   const runtime = useRuntime();
@@ -38,7 +35,7 @@ export function useSharing(readReport: ReportReader) {
         companyId: company.id,
         readReport,
         signal: controller.signal,
-        onProgress: (fraction) => setPercent(Math.round(fraction * LAYOUT_PERCENT)),
+        onProgress: setPercent,
       });
     } catch (error) {
       if (error instanceof TooManyRowsError) {
@@ -66,7 +63,7 @@ export function useSharing(readReport: ReportReader) {
   }
 
   const cancelTask = () => setTask(null);
-  const progressDialog = task?.isPdf && (
+  const progressDialog = task?.isPdf && percent < 100 && (
     <Dialog
       icon="document-text-outline"
       tone="action"

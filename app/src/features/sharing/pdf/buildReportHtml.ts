@@ -2,7 +2,7 @@ import { throwIfAborted } from '../../../core/abort';
 import { joinDetails } from '../../../core/format/text';
 import type { PrintFonts } from '../../../core/services';
 import type { Report } from '../Report';
-import { getRowHeight, PAGE, TOTALS } from './dimensions';
+import { getRowHeight, PAGE, TOTALS_GAP } from './dimensions';
 import {
   buildHeading,
   buildLabeledValueHtml,
@@ -66,7 +66,7 @@ export async function buildReportHtml(report: Report, options: HtmlOptions): Pro
   const pages = paginateRows(rows, {
     body: PAGE.height - 2 * PAGE.padding - PAGE.footerHeight - heading.height - getRowHeight(1),
     opening: opening ? getRowHeight(1) : 0,
-    totals: TOTALS.gap + totals.length * TOTALS.lineHeight,
+    totals: TOTALS_GAP + totals.length * getRowHeight(1),
   });
 
   const watermarkHtml = options.hasWatermark ? buildWatermarkHtml(report.companyName) : '';

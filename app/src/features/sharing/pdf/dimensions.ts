@@ -12,7 +12,7 @@ export const HEADING_STYLES = {
 export const HEADING_GAP = 14;
 
 export const CELL = { fontSize: 10.5, lineHeight: 15, paddingX: 6, paddingY: 4 };
-export const TOTALS = { gap: 10, lineHeight: 26 };
+export const TOTALS_GAP = 10;
 
 /** A box of this size fits on the page when it is rotated by `angle`. */
 export const WATERMARK = { width: 920, height: 250, angle: -55, lineHeight: 1.3, maxFontSize: 110 };

@@ -1,7 +1,7 @@
 import { joinDetails } from '../../../core/format/text';
 import type { LabeledValue, Report } from '../Report';
-import { CONTENT_WIDTH, HEADING_GAP, HEADING_STYLES, WATERMARK } from './dimensions';
-import type { WrappedRow } from './tableLayout';
+import { CONTENT_WIDTH, getRowHeight, HEADING_GAP, HEADING_STYLES, WATERMARK } from './dimensions';
+import { countLines, type WrappedRow } from './tableLayout';
 import { estimateWidth, wrapText } from './textMetrics';
 
 const HTML_ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
@@ -14,9 +14,11 @@ export function escapeHtml(text: string): string {
 
 const toSingleLine = (text: string) => text.replaceAll('\n', ' ');
 
+/** The height is explicit, because print engines round borders and lines differently. */
 export function buildRowHtml(row: WrappedRow, className = 'row'): string {
   const cells = row.map((lines) => `<p>${escapeHtml(lines.join('\n'))}</p>`);
-  return `<div class="${className}">${cells.join('')}</div>`;
+  const height = getRowHeight(countLines(row));
+  return `<div class="${className}" style="height: ${height}px">${cells.join('')}</div>`;
 }
 
 export function buildLabeledValueHtml({ label, value }: LabeledValue, className: string): string {

@@ -1,7 +1,7 @@
 import type { PrintFonts } from '../../../core/services';
 import { getTint, PALETTES, WATERMARK_OPACITY } from '../../../theme/tokens';
 import { isRightAligned, type Column } from '../Report';
-import { CELL, HEADING_GAP, HEADING_STYLES, PAGE, TOTALS, WATERMARK } from './dimensions';
+import { CELL, HEADING_GAP, HEADING_STYLES, PAGE, TOTALS_GAP, WATERMARK } from './dimensions';
 
 const colors = PALETTES.light;
 
@@ -42,7 +42,7 @@ export function buildStylesheet(columns: Column[], widths: number[], fonts: Prin
     .labels { background: ${getTint(colors.action)}; border-color: ${colors.action}; }
     ${columnRules.join('\n')}
     .opening, .total { font-variant-numeric: tabular-nums; }
-    .totals { width: 380px; margin: ${TOTALS.gap}px 0 0 auto; line-height: ${TOTALS.lineHeight}px; }
+    .totals { width: 380px; margin: ${TOTALS_GAP}px 0 0 auto; line-height: ${getRowHeight(1)}px; }
     .total:last-child { background: ${getTint(colors.action)}; font-size: 13px; font-weight: 600; }
     footer { position: absolute; right: ${PAGE.padding}px; bottom: ${PAGE.padding}px; left: ${PAGE.padding}px; }
     .watermark { position: absolute; top: 50%; left: 50%; opacity: ${WATERMARK_OPACITY}; text-align: center;

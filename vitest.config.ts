@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['**/*.test.ts'],
     // Jest runs *.native.test.* under the React Native presets.
     exclude: ['**/node_modules/**', '**/*.native.test.ts'],
+    setupFiles: ['test/support/seedFastCheck.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

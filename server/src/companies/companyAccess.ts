@@ -2,8 +2,7 @@ import type { ListedCompany } from '@carryfolio/contract/phoneApi';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { permissions, snapshots } from '../db/schema';
-import { computeDataVersion } from '../snapshot/dataVersion';
-import { compareNaturally } from '../snapshot/naturalOrder';
+import { buildCompanyList } from './companyList';
 
 interface UserIdentity {
   authUid: string;
@@ -30,24 +29,9 @@ export function selectPermittedSnapshots(
     );
 }
 
-/** Sorted by name, with the latest financial year first. */
 export async function listCompanies(
   database: Database,
   user: UserIdentity,
 ): Promise<ListedCompany[]> {
-  const permitted = await selectPermittedSnapshots(database, user);
-  return permitted
-    .map(({ snapshot, modules }) => ({
-      id: snapshot.companyId,
-      ...snapshot.company,
-      dataVersion: computeDataVersion(snapshot.contentHash, modules),
-      pushedAt: snapshot.pushedAt.toISOString(),
-      modules,
-    }))
-    .sort(
-      (a, b) =>
-        compareNaturally(a.name, b.name) ||
-        compareNaturally(b.fyStart, a.fyStart) ||
-        compareNaturally(a.id, b.id),
-    );
+  return buildCompanyList(await selectPermittedSnapshots(database, user));
 }

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { Context } from 'hono';
 import { HttpError } from './HttpError';
@@ -29,8 +29,9 @@ export function getRequestBody(c: Context, maxBytes: number): RequestBody {
 }
 
 async function readBytes({ chunks, isGzipped, maxBytes }: RequestBody): Promise<Buffer> {
+  // A failure of the pipeline is thrown by the loop below, so its callback has nothing to do.
   const source: AsyncIterable<Uint8Array> = isGzipped
-    ? Readable.from(chunks).compose(createGunzip())
+    ? pipeline(chunks, createGunzip(), () => undefined)
     : chunks;
   const received: Uint8Array[] = [];
   let byteLength = 0;

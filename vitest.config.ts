@@ -6,6 +6,7 @@ export default defineConfig({
     // Jest runs *.native.test.* under the React Native presets.
     exclude: ['**/node_modules/**', '**/*.native.test.ts'],
     setupFiles: ['test/support/seedFastCheck.ts'],
+    unstubEnvs: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { MARK } from '@carryfolio/app/src/theme/mark';
 import { chromium } from '@playwright/test';
-import { getChromiumOptions } from './chromium';
+import { getChromiumOptions } from './automation/chromium';
 
 // Renders app/assets from the mark. Run it with `npm run icons` after changing the mark.
 

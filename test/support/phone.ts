@@ -79,6 +79,8 @@ export class TestPhone {
 
   /** Like `dumpPublishedRows`, but for every row in the database file. */
   async dumpAllRows() {
+    // Creates the tables if the file was deleted.
+    await this.runtime.cache.listCompanies();
     const connection = await this.services.databaseFile.open();
     return dumpTables(connection.getAllAsync, 'TRUE');
   }
@@ -119,4 +121,10 @@ export function pauseNextDownload(backend) {
     await new Promise((resolve) => setTimeout(resolve));
   }
   return { paused, resumeDownload };
+}
+
+export function truncateDownloads(backend, byteCount) {
+  backend.streamBody = async function* (body) {
+    yield body.subarray(0, byteCount);
+  };
 }

@@ -3,6 +3,7 @@ import { throwIfAborted } from '../core/abort';
 import type { DatabaseFile, SqlConnection } from '../core/services';
 import { toCacheError } from './CacheError';
 import { applyMigrations } from './migrations/applyMigrations';
+import { rollBack } from './transaction';
 
 // secure_delete overwrites deleted rows. A negative cache_size is in KiB.
 const CONNECTION_PRAGMAS = `
@@ -27,6 +28,7 @@ export function createConnectionQueue(databaseFile: DatabaseFile): ConnectionQue
 
   async function openConnection(): Promise<SqlConnection> {
     const connection = await databaseFile.open();
+    await rollBack(connection);
     await connection.execAsync(CONNECTION_PRAGMAS);
     await applyMigrations(connection);
     return connection;
@@ -40,6 +42,8 @@ export function createConnectionQueue(databaseFile: DatabaseFile): ConnectionQue
           migratedConnection ??= await openConnection();
           return await task(migratedConnection);
         } catch (error) {
+          // The task's own rollback may have failed too, so the next task starts from a reset.
+          migratedConnection = null;
           throw toCacheError(error);
         }
       }),

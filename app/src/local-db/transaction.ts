@@ -1,5 +1,10 @@
 import type { SqlConnection } from '../core/services';
 
+/** Ignores the error that SQLite raises when no transaction is open. */
+export async function rollBack(connection: SqlConnection): Promise<void> {
+  await connection.execAsync('ROLLBACK').catch(() => undefined);
+}
+
 export async function runTransaction(
   connection: SqlConnection,
   work: () => Promise<void>,
@@ -9,8 +14,7 @@ export async function runTransaction(
     await work();
     await connection.execAsync('COMMIT');
   } catch (error) {
-    // After a full disk or an I/O error, SQLite has already rolled back and ROLLBACK fails.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await rollBack(connection);
     throw error;
   }
 }

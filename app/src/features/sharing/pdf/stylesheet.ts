@@ -1,7 +1,15 @@
 import type { PrintFonts } from '../../../core/services';
 import { getTint, PALETTES, WATERMARK_OPACITY } from '../../../theme/tokens';
 import { isRightAligned, type Column } from '../Report';
-import { CELL, HEADING_GAP, HEADING_STYLES, PAGE, TOTALS_GAP, WATERMARK } from './dimensions';
+import {
+  CELL,
+  getRowHeight,
+  HEADING_GAP,
+  HEADING_STYLES,
+  PAGE,
+  TOTALS_GAP,
+  WATERMARK,
+} from './dimensions';
 
 const colors = PALETTES.light;
 

@@ -37,7 +37,7 @@ export function Button({
       maxFontSizeMultiplier={1.4}
       style={styles.button}
       contentStyle={styles.content}
-      labelStyle={TYPOGRAPHY.row}
+      labelStyle={[TYPOGRAPHY.row, icon && styles.labelAfterIcon]}
     >
       {label}
     </PaperButton>
@@ -51,5 +51,6 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, borderRadius: RADII.control },
+  labelAfterIcon: { marginLeft: 22, marginRight: 14 },
   content: { minHeight: 50 },
 });

@@ -43,6 +43,7 @@ export function ScrollContent({
 }: ScrollViewProps & { isCentered?: boolean }) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, isCentered && styles.centered]}
       {...scrollProps}

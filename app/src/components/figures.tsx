@@ -14,6 +14,10 @@ export interface Figure {
   value: string;
 }
 
+export function estimateFigureWidth(text: string, fontSize: number): number {
+  return text.length * CHARACTER_WIDTH * fontSize;
+}
+
 export function Amount({ children, color }: { children: string; color?: TextColor }) {
   return (
     <AppText variant="amount" color={color} isFigure style={styles.shrinkable}>
@@ -26,7 +30,7 @@ export function Amount({ children, color }: { children: string; color?: TextColo
 export function HeroFigure({ value, suffix }: { value: string; suffix?: string | null }) {
   const { width, fontScale } = useWindowDimensions();
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - HERO_CARD_INSET;
-  const fittingSize = availableWidth / ((value.length + (suffix?.length ?? 0)) * CHARACTER_WIDTH);
+  const fittingSize = availableWidth / estimateFigureWidth(value + (suffix ?? ''), 1);
   const fontSize = Math.min(TYPOGRAPHY.hero.fontSize * fontScale, fittingSize);
   return (
     <AppText variant="hero" isFigure allowFontScaling={false} style={{ fontSize }}>

@@ -12,7 +12,7 @@ const EMAIL_ADDRESS = /([^\s@,;:<>/]+)@([^\s@,;:<>/?&]+\.[^\s@,;:<>/?&.]+)/;
 export function getCallTarget({ mobile, phone }: PhoneNumbers): ContactTarget {
   const number = mobile?.e164 ?? phone?.e164;
   if (number) return { value: `tel:${number}` };
-  return { problem: (mobile ?? phone) ? 'The number on file is not valid' : 'No number on file' };
+  return { problem: (mobile ?? phone) ? 'No valid number to call' : 'No number on file' };
 }
 
 /** `value` is a number in E.164 format. */

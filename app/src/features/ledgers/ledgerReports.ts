@@ -1,6 +1,7 @@
 import type { Hundredths } from '@carryfolio/contract/amount';
 import { formatDateRange, formatDay } from '../../core/format/dates';
 import { formatBalance, formatMoney, type MoneyLocale } from '../../core/format/numbers';
+import { joinDetails } from '../../core/format/text';
 import { getLedgerTotals } from '../../local-db/repositories/ledgers';
 import type { LedgerFilter, StatementFilter } from '../../local-db/rows';
 import { defineReport, describeSearch, type ReportReader } from '../sharing/Report';
@@ -49,8 +50,11 @@ export function defineStatementReport(filter: StatementFilter, locale: MoneyLoca
     source: createStatementSource(filter),
     columns: [
       { label: 'Date', kind: 'date', formatCell: (row) => formatDay(row.date) },
-      { label: 'Voucher', kind: 'text', formatCell: (row) => row.voucherType },
-      { label: 'No.', kind: 'text', formatCell: (row) => row.voucherNo },
+      {
+        label: 'Voucher',
+        kind: 'text',
+        formatCell: (row) => joinDetails(row.voucherType, row.voucherNo),
+      },
       { label: 'Narration', kind: 'text', formatCell: (row) => row.narration },
       { label: 'Debit', kind: 'figure', formatCell: (row) => formatNonZero(row.debit) },
       { label: 'Credit', kind: 'figure', formatCell: (row) => formatNonZero(row.credit) },

@@ -83,7 +83,7 @@ export function AddressBookScreen() {
   return (
     <DataScreen title="Address Book" subtitle={company.name}>
       <FixedContent>
-        <SearchField label="Search name, number or address" value={search} onChange={setSearch} />
+        <SearchField label="Search name, number, address" value={search} onChange={setSearch} />
       </FixedContent>
       <BooksList
         list={list}

@@ -1,13 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { HeroFigure } from '../../components/figures';
+import { estimateFigureWidth, HeroFigure } from '../../components/figures';
 import { Icon } from '../../components/Icon';
 import { IconWell } from '../../components/IconWell';
 import { Column, Row } from '../../components/layout';
 import { joinSpoken } from '../../core/format/text';
+import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { AgeingBreakdown } from '../outstanding/AgeingBreakdown';
 import type { Tile } from './tiles';
+
+/** Fits the icon and the longest word of a title. */
+const MIN_CONTENT_WIDTH = 106;
 
 function HeroTile({ title, icon, tone, figure, caption, ageing, onPress }: Tile) {
   return (
@@ -35,11 +39,23 @@ function HeroTile({ title, icon, tone, figure, caption, ageing, onPress }: Tile)
 
 /** Takes half a row, or the whole row when its figure needs the width. */
 function SmallTile({ title, icon, tone, figure, caption, onPress }: Tile) {
+  const { fontScale } = useWindowDimensions();
+  const contentWidth = Math.max(
+    estimateFigureWidth(figure, TYPOGRAPHY.header.fontSize),
+    MIN_CONTENT_WIDTH,
+  );
+  const flexBasis = contentWidth * fontScale + 2 * (SPACING.card + 1);
   return (
-    <Card label={joinSpoken(title, figure, caption)} onPress={onPress} style={styles.small}>
+    <Card
+      label={joinSpoken(title, figure, caption)}
+      onPress={onPress}
+      style={[styles.small, { flexBasis }]}
+    >
       <Row gap={8}>
         <IconWell icon={icon} tone={tone} size={36} />
-        <AppText variant="label">{title}</AppText>
+        <Column isFlexible>
+          <AppText variant="label">{title}</AppText>
+        </Column>
       </Row>
       <Column gap={2}>
         <AppText variant="header" isFigure>
@@ -70,5 +86,5 @@ export function TileGrid({ tiles }: { tiles: Tile[] }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   hero: { width: '100%' },
-  small: { flexGrow: 1, minWidth: '47.9%', maxWidth: '100%' },
+  small: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

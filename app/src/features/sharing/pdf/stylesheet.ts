@@ -13,6 +13,10 @@ import {
 
 const colors = PALETTES.light;
 
+// Inter's tabular digits and contextual forms reach a PDF as private-use characters, which cannot
+// be searched or copied. These system fonts have tabular digits by default.
+const FIGURE_FONT = 'font-family: Helvetica, Roboto, Arial, Inter; font-kerning: none;';
+
 function buildFontFace(weight: number, base64: string): string {
   return `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap;
     src: url(data:font/ttf;base64,${base64}); }`;
@@ -21,7 +25,7 @@ function buildFontFace(weight: number, base64: string): string {
 export function buildStylesheet(columns: Column[], widths: number[], fonts: PrintFonts): string {
   const columnRules = columns.map((column, index) => {
     const alignment = isRightAligned(column) ? 'text-align: right;' : '';
-    const digits = column.kind === 'figure' ? 'font-variant-numeric: tabular-nums;' : '';
+    const digits = column.kind === 'figure' ? FIGURE_FONT : '';
     return `.row > :nth-child(${index + 1}) { width: ${widths[index]}px; ${alignment} ${digits} }`;
   });
   const headingRules = Object.entries(HEADING_STYLES).map(
@@ -35,6 +39,7 @@ export function buildStylesheet(columns: Column[], widths: number[], fonts: Prin
     @page { size: A4; margin: 0; }
     * { box-sizing: border-box; margin: 0; }
     body { color: ${colors.text}; font: ${CELL.fontSize}px/${CELL.lineHeight}px Inter, sans-serif;
+      font-variant-ligatures: none;
       -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
     p { white-space: pre; text-align: left; }
     .page { position: relative; width: ${PAGE.width}px; height: ${PAGE.height}px; padding: ${PAGE.padding}px; overflow: hidden; }
@@ -49,7 +54,8 @@ export function buildStylesheet(columns: Column[], widths: number[], fonts: Prin
     .row p, .opening p, .total p { flex: none; padding: 0 ${CELL.paddingX}px; unicode-bidi: plaintext; }
     .labels { background: ${getTint(colors.action)}; border-color: ${colors.action}; }
     ${columnRules.join('\n')}
-    .opening, .total { font-variant-numeric: tabular-nums; }
+    .row.labels > p { font-family: inherit; }
+    .opening > :last-child, .total > :last-child { ${FIGURE_FONT} }
     .totals { width: 380px; margin: ${TOTALS_GAP}px 0 0 auto; line-height: ${getRowHeight(1)}px; }
     .total:last-child { background: ${getTint(colors.action)}; font-size: 13px; font-weight: 600; }
     footer { position: absolute; right: ${PAGE.padding}px; bottom: ${PAGE.padding}px; left: ${PAGE.padding}px; }

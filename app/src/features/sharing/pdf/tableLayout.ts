@@ -2,6 +2,8 @@ import type { Column } from '../Report';
 import { CELL, CONTENT_WIDTH, getRowHeight } from './dimensions';
 import { estimateWidth, wrapText } from './textMetrics';
 
+const WIDER_COLUMN_WEIGHT = 1.5;
+
 /** The lines of each cell of one row. */
 export type WrappedRow = string[][];
 
@@ -28,7 +30,11 @@ export function allocateColumnWidths(
   const widths = [...contentWidths];
   let remainingWidth = wrappable.reduce((sum, { width }) => sum + width, slack);
   for (const [rank, { width, index }] of wrappable.entries()) {
-    const allocatedWidth = Math.min(width, remainingWidth / (wrappable.length - rank));
+    const widerColumnCount = wrappable.length - rank - 1;
+    const allocatedWidth = Math.min(
+      width,
+      remainingWidth / (1 + widerColumnCount * WIDER_COLUMN_WEIGHT),
+    );
     widths[index] = allocatedWidth;
     remainingWidth -= allocatedWidth;
   }

@@ -19,17 +19,17 @@ export const SECTIONS = ['ledgers', 'entries', 'products', 'bills', 'contacts'] 
 export type Section = (typeof SECTIONS)[number];
 
 /**
- * Each line of `entries` is one page: this many consecutive entries of one ledger, or fewer on the
- * ledger's last page. The first entry of a page has a `page` field holding an `EntryPageHeader`.
+ * Each line of `entries` is one page: up to this many consecutive entries of one ledger. The first
+ * entry of a page has a `page` field holding an `EntryPageHeader`.
  */
-export const ENTRIES_PER_PAGE = 200;
+export const MAX_ENTRIES_PER_PAGE = 200;
 
+/** The count and the amounts are totals of the ledger's entries up to the end of the page. */
 export interface EntryPageHeader {
-  /** Zero-based within the ledger. */
-  index: number;
-  /** Totals of the ledger's entries on all earlier pages. */
-  debitBefore: string;
-  creditBefore: string;
+  lastDate: string;
+  entryCount: number;
+  debit: string;
+  credit: string;
 }
 
 export function getSectionPrefix(section: Section): string {

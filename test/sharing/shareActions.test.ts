@@ -58,7 +58,7 @@ test('a long text counts the omitted rows and gives the full total', async () =>
 test('a PDF at the row limit holds every row', async () => {
   const { runtime, device, request } = await prepareStatement(buildDebits(MAX_PDF_ROW_COUNT));
   await shareAsPdf(runtime, request);
-  expect(device.files.get(device.sharedItems[0]).match(/>S-\d+</g)).toHaveLength(MAX_PDF_ROW_COUNT);
+  expect(device.files.get(device.sharedItems[0]).match(/ S-\d+</g)).toHaveLength(MAX_PDF_ROW_COUNT);
 });
 
 test('a PDF past the row limit is refused', async () => {

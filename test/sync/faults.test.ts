@@ -58,7 +58,7 @@ test('killing the process part-way leaves the company wholly old or wholly new',
   const directory = createTemporaryDirectory();
   const snapshotPath = join(directory, 'snapshot.json');
   // These fall between batches, around the publishing statement and within the erasure.
-  for (const killIndex of [3, 5, 8, 9, 11, 15]) {
+  for (const killIndex of [4, 7, 10, 11, 12, 14, 18]) {
     const databasePath = join(directory, `${killIndex}.db`);
     const { phone, databaseFile, download } = await createOutdatedPhone(databasePath);
     await writeFile(snapshotPath, download.chunks);

@@ -6,50 +6,76 @@ import { applyMigrations } from './migrations/applyMigrations';
 import { rollBack } from './transaction';
 
 // secure_delete overwrites deleted rows. A negative cache_size is in KiB.
-const CONNECTION_PRAGMAS = `
-  PRAGMA page_size = 16384;
-  PRAGMA secure_delete = ON;
-  PRAGMA cache_size = -16384;
-`;
+const CONNECTION_PRAGMAS =
+  'PRAGMA page_size = 16384; PRAGMA secure_delete = ON; PRAGMA cache_size = -16384';
 
-/** Serializes access to the single connection, so that no task sees another's open transaction. */
+type Task<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/** Skips `task` and rejects if `signal` is aborted by the time the connection is free. */
+type TaskRunner = <Result>(task: Task<Result>, signal?: AbortSignal) => Promise<Result>;
+
+/** Runs one task at a time on the single connection. */
 export interface ConnectionQueue {
-  /** Skips `task` and rejects if `signal` is aborted by the time the connection is free. */
-  runExclusive<Result>(
-    task: (connection: SqlConnection) => Promise<Result>,
-    signal?: AbortSignal,
-  ): Promise<Result>;
+  /** Runs a task inside the bulk transaction, if one is open. */
+  runTask: TaskRunner;
+  /** Commits the bulk transaction first, so that the task's own changes are durable. */
+  runDurableTask: TaskRunner;
+  /** Opens a transaction that spans tasks, which saves a disk flush for each of them. */
+  beginBulkTransaction(signal: AbortSignal): Promise<void>;
+  /** Rejects if anything else has ended the bulk transaction, since rows may then be missing. */
+  commitBulkTransaction(signal: AbortSignal): Promise<void>;
   deleteDatabase(): Promise<void>;
 }
 
 export function createConnectionQueue(databaseFile: DatabaseFile): ConnectionQueue {
   const queue = new PQueue({ concurrency: 1 });
-  let migratedConnection: SqlConnection | null = null;
+  let readyConnection: SqlConnection | null = null;
+  let isBulkTransactionOpen = false;
 
-  async function openConnection(): Promise<SqlConnection> {
+  async function prepareConnection(): Promise<SqlConnection> {
     const connection = await databaseFile.open();
     await rollBack(connection);
+    isBulkTransactionOpen = false;
     await connection.execAsync(CONNECTION_PRAGMAS);
     await applyMigrations(connection);
     return connection;
   }
 
+  const runTask: TaskRunner = (task, signal) =>
+    queue.add(async () => {
+      throwIfAborted(signal);
+      try {
+        readyConnection ??= await prepareConnection();
+        return await task(readyConnection);
+      } catch (error) {
+        // A transaction may still be open, so the next task starts with a rollback.
+        readyConnection = null;
+        throw toCacheError(error);
+      }
+    });
+
+  async function beginBulk(connection: SqlConnection) {
+    await connection.execAsync('BEGIN');
+    isBulkTransactionOpen = true;
+  }
+
+  async function commitBulk(connection: SqlConnection) {
+    await connection.execAsync('COMMIT');
+    isBulkTransactionOpen = false;
+  }
+
   return {
-    runExclusive: (task, signal) =>
-      queue.add(async () => {
-        throwIfAborted(signal);
-        try {
-          migratedConnection ??= await openConnection();
-          return await task(migratedConnection);
-        } catch (error) {
-          // The task's own rollback may have failed too, so the next task starts from a reset.
-          migratedConnection = null;
-          throw toCacheError(error);
-        }
-      }),
+    runTask,
+    runDurableTask: (task, signal) =>
+      runTask(async (connection) => {
+        if (isBulkTransactionOpen) await commitBulk(connection);
+        return task(connection);
+      }, signal),
+    beginBulkTransaction: (signal) => runTask(beginBulk, signal),
+    commitBulkTransaction: (signal) => runTask(commitBulk, signal),
     deleteDatabase: () =>
       queue.add(async () => {
-        migratedConnection = null;
+        readyConnection = null;
         await databaseFile.delete();
       }),
   };

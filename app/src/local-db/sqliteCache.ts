@@ -8,7 +8,7 @@ import { storeSnapshot } from './snapshot/storeSnapshot';
 
 export function createSqliteCache(databaseFile: DatabaseFile): Cache {
   const queue = createConnectionQueue(databaseFile);
-  const { runExclusive } = queue;
+  const { runTask, runDurableTask } = queue;
   const downloads = new Map<SnapshotSource, number>();
 
   /** Returns the unpublished snapshots that are still being written and must not be erased. */
@@ -19,15 +19,17 @@ export function createSqliteCache(databaseFile: DatabaseFile): Cache {
   }
 
   return {
-    listCompanies: () => runExclusive(companies.listCompanies),
+    listCompanies: () => runTask(companies.listCompanies),
     applyCompanyList: (listings) =>
-      runExclusive((connection) => companies.applyCompanyList(connection, listings)),
+      runDurableTask((connection) => companies.applyCompanyList(connection, listings)),
     recordSyncSuccess: (companyId, syncedAt) =>
-      runExclusive((connection) => companies.recordSyncSuccess(connection, companyId, syncedAt)),
+      runDurableTask((connection) => companies.recordSyncSuccess(connection, companyId, syncedAt)),
     recordSyncFailure: (companyId, failureKind) =>
-      runExclusive((connection) => companies.recordSyncFailure(connection, companyId, failureKind)),
+      runDurableTask((connection) =>
+        companies.recordSyncFailure(connection, companyId, failureKind),
+      ),
     removeCompany: (companyId) =>
-      runExclusive((connection) => companies.removeCompany(connection, companyId)),
+      runDurableTask((connection) => companies.removeCompany(connection, companyId)),
     eraseObsoleteData: () => eraseObsoleteData(queue, getDownloadingIds),
     wipe: queue.deleteDatabase,
 
@@ -40,13 +42,12 @@ export function createSqliteCache(databaseFile: DatabaseFile): Cache {
     },
 
     async clearSnapshots() {
-      await runExclusive(companies.unpublishAllSnapshots);
+      await runDurableTask(companies.unpublishAllSnapshots);
       await eraseObsoleteData(queue, getDownloadingIds);
-      await runExclusive((connection) => connection.execAsync('VACUUM'));
     },
 
     read: (companyId, query) =>
-      runExclusive(async (connection) => {
+      runTask(async (connection) => {
         const snapshotId = await companies.findPublishedSnapshotId(connection, companyId);
         if (snapshotId === null) throw new CacheError('notDownloaded');
         return query({

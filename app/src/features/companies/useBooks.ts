@@ -5,7 +5,7 @@ import { getNextCursor } from '../../local-db/paging';
 import { reportFailure } from '../runtime/failureHandling';
 import { useRuntime } from '../runtime/useRuntime';
 import { BOOKS_QUERY_KEY } from './companyStore';
-import type { ListSource } from './ListSource';
+import { readFirstPage, type ListSource } from './ListSource';
 import { useOpenCompany } from './useCompany';
 
 type BooksQuery<Result> = (reader: SnapshotReader) => Promise<Result>;
@@ -67,9 +67,8 @@ export function usePagedList<Row, Summary>(
     // The summary is read together with the first page, so both come from one snapshot.
     queryFn: ({ pageParam }) =>
       readBooks(async (reader) => {
-        const after = pageParam as Row | null;
-        const summary = after === null ? await source.readSummary(reader) : undefined;
-        return { summary, rows: summary === null ? [] : await source.readRows(reader, after) };
+        if (pageParam === null) return readFirstPage(reader, source);
+        return { rows: await source.readRows(reader, pageParam as Row), summary: null };
       }),
     getNextPageParam: (page) => getNextCursor(page.rows),
     placeholderData: keepPreviousData,

@@ -43,7 +43,8 @@ export function createStatementSource(
   const { ledgerId, ...range } = filter;
   return {
     key: ['statement', filter],
-    readRows: (reader, after) => listStatementRows(reader, filter, after),
+    readRows: async (reader, after) =>
+      (await findParty(reader, ledgerId)) ? listStatementRows(reader, filter, after) : [],
     async readSummary(reader) {
       const party = await findParty(reader, ledgerId);
       if (!party) return null;

@@ -13,11 +13,19 @@ export interface PartyOutstanding extends Ageing {
   overdueTotal: Hundredths;
 }
 
+function sumBills(bills: BillRow[]): BillTotals {
+  return {
+    billCount: bills.length,
+    total: bills.reduce((sum, bill) => sum + bill.pendingAmount, 0),
+  };
+}
+
 export function createBillSource(filter: OutstandingFilter): ListSource<BillRow, BillTotals> {
   const billFilter = toBillFilter(filter);
   return {
     key: ['bills', billFilter],
-    readSummary: (reader) => getBillTotals(reader, billFilter),
+    readSummary: async (reader, allRows) =>
+      allRows ? sumBills(allRows) : getBillTotals(reader, billFilter),
     readRows: (reader, after) => listBills(reader, billFilter, after),
   };
 }

@@ -7,7 +7,9 @@ export function createProductSource(
 ): ListSource<ProductRow, { productCount: number }> {
   return {
     key: ['products', filter],
-    readSummary: async (reader) => ({ productCount: await countProducts(reader, filter.search) }),
+    readSummary: async (reader, allRows) => ({
+      productCount: allRows?.length ?? (await countProducts(reader, filter.search)),
+    }),
     readRows: (reader, after) => listProducts(reader, filter, after),
   };
 }

@@ -38,14 +38,17 @@ export const INITIAL_SCHEMA = `
   CREATE TABLE entry_pages (
     snapshot_id INTEGER NOT NULL,
     ledger_id TEXT NOT NULL,
-    page_index INTEGER NOT NULL,
+    cumulative_count INTEGER NOT NULL,
     first_date TEXT NOT NULL,
-    debit_before INTEGER NOT NULL,
-    credit_before INTEGER NOT NULL,
+    last_date TEXT NOT NULL,
+    cumulative_debit INTEGER NOT NULL,
+    cumulative_credit INTEGER NOT NULL,
     entries_json TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX entry_pages_by_ledger
-    ON entry_pages (snapshot_id, ledger_id, page_index, first_date, debit_before, credit_before);
+  CREATE INDEX entry_pages_by_ledger ON entry_pages (
+    snapshot_id, ledger_id, cumulative_count,
+    first_date, last_date, cumulative_debit, cumulative_credit
+  );
 
   CREATE TABLE products (
     snapshot_id INTEGER NOT NULL,
@@ -64,7 +67,7 @@ export const INITIAL_SCHEMA = `
     last_movement TEXT,
     PRIMARY KEY (snapshot_id, position)
   ) STRICT, WITHOUT ROWID;
-  CREATE INDEX products_by_code ON products (snapshot_id, code_position, search_text, id);
+  CREATE INDEX products_by_code ON products (snapshot_id, code_position);
 
   CREATE TABLE bills (
     snapshot_id INTEGER NOT NULL,

@@ -13,6 +13,8 @@ export async function applyMigrations(
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const appliedCount = row?.user_version ?? 0;
   if (appliedCount > migrations.length) throw new CacheError('unreadable');
+  // This takes effect only before the first table exists, and outside a transaction.
+  if (appliedCount === 0) await connection.execAsync('PRAGMA auto_vacuum = INCREMENTAL');
   for (const [index, sql] of migrations.entries()) {
     if (index < appliedCount) continue;
     await runTransaction(connection, () =>

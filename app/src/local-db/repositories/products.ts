@@ -15,7 +15,11 @@ export function listProducts(
   after: ProductRow | null,
 ): Promise<ProductRow[]> {
   const select = `SELECT ${SORT_COLUMNS[order]} AS position, ${PRODUCT_COLUMNS} FROM products`;
-  return selectPage(reader, select, matchSearch(search), after, SORT_COLUMNS[order]);
+  const conditions = matchSearch(search);
+  // Unary plus disables the index. A search through it would seek every row that it rejects.
+  const sortColumn =
+    order === 'code' && conditions.length > 0 ? '+code_position' : SORT_COLUMNS[order];
+  return selectPage(reader, select, conditions, after, sortColumn);
 }
 
 export function countProducts(reader: SnapshotReader, search = ''): Promise<number> {
@@ -26,7 +30,7 @@ export async function findProduct(
   reader: SnapshotReader,
   productId: string,
 ): Promise<Product | null> {
-  const select = `SELECT ${PRODUCT_COLUMNS} FROM products INDEXED BY products_by_code`;
+  const select = `SELECT ${PRODUCT_COLUMNS} FROM products`;
   const [product] = await selectRows<Product>(reader, select, [['id = ?', productId]], 'LIMIT 1');
   return product ?? null;
 }

@@ -7,8 +7,10 @@ import { PAGE_SIZE, type PagedRow } from '../rows';
 export type Condition = [sql: string, ...params: SqlValue[]];
 
 export function matchSearch(search: string): Condition[] {
-  // instr, unlike LIKE, gives % and _ no special meaning.
-  return splitSearchWords(search).map((word) => ['instr(search_text, ?)', word]);
+  return splitSearchWords(search).map((word) => [
+    `search_text LIKE ? ESCAPE '!'`,
+    `%${word.replace(/[%_!]/g, '!$&')}%`,
+  ]);
 }
 
 /** Runs `select` on the rows of the reader's snapshot that satisfy all `conditions`. */

@@ -1,7 +1,7 @@
 import { decodeAmount, type Hundredths } from '@carryfolio/contract/amount';
 import type { LedgerEntry } from '@carryfolio/contract/books';
 import { addDays, type CalendarDay } from '@carryfolio/contract/calendarDay';
-import { ENTRIES_PER_PAGE } from '@carryfolio/contract/snapshot';
+import { MAX_ENTRIES_PER_PAGE } from '@carryfolio/contract/snapshot';
 import type { SnapshotReader } from '../Cache';
 import { collectPages } from '../paging';
 import {
@@ -14,8 +14,7 @@ import {
 import { selectRows, type Condition } from './query';
 
 /** Past this many rows, the balance line samples the totals stored with each page. */
-const MAX_CHARTED_ROW_COUNT = 2_000;
-const MAX_PAGE_POINT_COUNT = 60;
+const MAX_CHARTED_ROW_COUNT = 1_000;
 
 /** Totals of a ledger's first `entryCount` entries. */
 interface PrefixTotals {
@@ -34,49 +33,65 @@ async function getOpeningBalance(reader: SnapshotReader, ledgerId: string): Prom
   return ledger.balance;
 }
 
-async function selectLastPage<Row>(
+/** Returns the totals up to the end of the ledger's last page that satisfies `conditions`. */
+async function getLastPageTotals(
   reader: SnapshotReader,
-  columns: string,
-  conditions: Condition[],
-): Promise<Row | undefined> {
-  const select = `SELECT ${columns} FROM entry_pages`;
-  return (await selectRows<Row>(reader, select, conditions, 'ORDER BY page_index DESC LIMIT 1'))[0];
+  ledgerId: string,
+  ...conditions: Condition[]
+) {
+  const [totals] = await selectRows<PrefixTotals & { lastDate: CalendarDay }>(
+    reader,
+    `SELECT cumulative_count AS entryCount, cumulative_debit AS debit, cumulative_credit AS credit,
+            last_date AS lastDate
+     FROM entry_pages`,
+    [['ledger_id = ?', ledgerId], ...conditions],
+    'ORDER BY cumulative_count DESC LIMIT 1',
+  );
+  return totals ?? { entryCount: 0, debit: 0, credit: 0, lastDate: '' };
 }
 
-/** Sums the entries dated `day` or earlier by reading only the page on which `day` ends. */
+/** Reads up to `count` entries of a ledger, starting at the zero-based `position`. */
+async function readEntries(
+  reader: SnapshotReader,
+  ledgerId: string,
+  position: number,
+  count: number,
+): Promise<LedgerEntry<string>[]> {
+  const pages = await selectRows<{ endPosition: number; entriesJson: string }>(
+    reader,
+    'SELECT cumulative_count AS endPosition, entries_json AS entriesJson FROM entry_pages',
+    [
+      ['ledger_id = ?', ledgerId],
+      ['cumulative_count > ?', position],
+      ['cumulative_count < ?', position + count + MAX_ENTRIES_PER_PAGE],
+    ],
+    'ORDER BY cumulative_count',
+  );
+  let entries: LedgerEntry<string>[] = [];
+  for (const { endPosition, entriesJson } of pages) {
+    if (entries.length >= count) break;
+    entries = entries.concat(JSON.parse(entriesJson)).slice(-(endPosition - position));
+  }
+  return entries.slice(0, count);
+}
+
+/** Sums the entries dated `day` or earlier. It reads entries only if `day` ends inside a page. */
 async function getTotalsThrough(
   reader: SnapshotReader,
   ledgerId: string,
   day: CalendarDay,
 ): Promise<PrefixTotals> {
-  const page = await selectLastPage<PrefixTotals & { entriesJson: string }>(
-    reader,
-    `page_index * ${ENTRIES_PER_PAGE} AS entryCount, debit_before AS debit, credit_before AS credit,
-     entries_json AS entriesJson`,
-    [
-      ['ledger_id = ?', ledgerId],
-      ['first_date <= ?', day],
-    ],
-  );
-  if (!page) return { entryCount: 0, debit: 0, credit: 0 };
+  const totals = await getLastPageTotals(reader, ledgerId, ['first_date <= ?', day]);
+  if (totals.lastDate <= day) return totals;
 
-  const { entriesJson, ...totals } = page;
-  for (const entry of JSON.parse(entriesJson) as LedgerEntry<string>[]) {
-    if (entry.date > day) break;
-    totals.entryCount += 1;
-    totals.debit += decodeAmount(entry.debit);
-    totals.credit += decodeAmount(entry.credit);
+  const count = Math.min(totals.entryCount, MAX_ENTRIES_PER_PAGE);
+  for (const entry of await readEntries(reader, ledgerId, totals.entryCount - count, count)) {
+    if (entry.date <= day) continue;
+    totals.entryCount -= 1;
+    totals.debit -= decodeAmount(entry.debit);
+    totals.credit -= decodeAmount(entry.credit);
   }
   return totals;
-}
-
-async function countEntries(reader: SnapshotReader, ledgerId: string): Promise<number> {
-  const page = await selectLastPage<{ entryCount: number }>(
-    reader,
-    `page_index * ${ENTRIES_PER_PAGE} + json_array_length(entries_json) AS entryCount`,
-    [['ledger_id = ?', ledgerId]],
-  );
-  return page?.entryCount ?? 0;
 }
 
 async function getRangeStart(reader: SnapshotReader, { ledgerId, from }: StatementFilter) {
@@ -101,29 +116,8 @@ export async function getStatementSummary(
     totalCredit,
     closingBalance: start.balance + totalDebit - totalCredit,
     rowCount: end.entryCount - start.entryCount,
-    laterEntryCount: (await countEntries(reader, filter.ledgerId)) - end.entryCount,
+    laterEntryCount: (await getLastPageTotals(reader, filter.ledgerId)).entryCount - end.entryCount,
   };
-}
-
-/** Reads up to `PAGE_SIZE` entries of a ledger, starting at the zero-based `position`. */
-async function readEntries(
-  reader: SnapshotReader,
-  ledgerId: string,
-  position: number,
-): Promise<LedgerEntry<string>[]> {
-  const firstPageIndex = Math.floor(position / ENTRIES_PER_PAGE);
-  const lastPageIndex = Math.floor((position + PAGE_SIZE - 1) / ENTRIES_PER_PAGE);
-  const pages = await selectRows<{ entriesJson: string }>(
-    reader,
-    'SELECT entries_json AS entriesJson FROM entry_pages',
-    [
-      ['ledger_id = ?', ledgerId],
-      ['page_index BETWEEN ? AND ?', firstPageIndex, lastPageIndex],
-    ],
-    'ORDER BY page_index',
-  );
-  const offset = position % ENTRIES_PER_PAGE;
-  return pages.flatMap((page) => JSON.parse(page.entriesJson)).slice(offset, offset + PAGE_SIZE);
 }
 
 export async function listStatementRows(
@@ -136,7 +130,7 @@ export async function listStatementRows(
     : await getRangeStart(reader, filter);
   const rows: StatementRow[] = [];
   let runningBalance = start.balance;
-  for (const entry of await readEntries(reader, filter.ledgerId, start.entryCount)) {
+  for (const entry of await readEntries(reader, filter.ledgerId, start.entryCount, PAGE_SIZE)) {
     const { id, date, voucherType, voucherNo, narration } = entry;
     if (date > filter.to) break;
     const debit = decodeAmount(entry.debit);
@@ -171,15 +165,16 @@ export async function listBalancePoints(
     );
   }
   const openingBalance = await getOpeningBalance(reader, filter.ledgerId);
-  const pages = await selectRows<{ date: CalendarDay; movement: Hundredths }>(
+  // With max(), SQLite takes the other columns from the last page of each day.
+  const days = await selectRows<{ date: CalendarDay; movement: Hundredths }>(
     reader,
-    'SELECT first_date AS date, debit_before - credit_before AS movement FROM entry_pages',
+    `SELECT last_date AS date, cumulative_debit - cumulative_credit AS movement, max(cumulative_count)
+     FROM entry_pages`,
     [
       ['ledger_id = ?', filter.ledgerId],
-      ['first_date BETWEEN ? AND ?', filter.from, filter.to],
-      ['page_index % ? = 0', Math.ceil(rowCount / ENTRIES_PER_PAGE / MAX_PAGE_POINT_COUNT)],
+      ['last_date BETWEEN ? AND ?', filter.from, filter.to],
     ],
-    'ORDER BY page_index',
+    'GROUP BY last_date ORDER BY last_date',
   );
-  return pages.map(({ date, movement }) => ({ date, balance: openingBalance + movement }));
+  return days.map(({ date, movement }) => ({ date, balance: openingBalance + movement }));
 }

@@ -2,13 +2,16 @@
 export class ByteReader {
   private readonly iterator: AsyncIterator<Uint8Array>;
   private readonly buffered: Uint8Array[] = [];
+  private output = new Uint8Array(0);
 
   constructor(chunks: AsyncIterable<Uint8Array>) {
     this.iterator = chunks[Symbol.asyncIterator]();
   }
 
-  /** Fills `target` and returns the number of bytes read, which is lower only at end of input. */
-  async readInto(target: Uint8Array): Promise<number> {
+  /** Returns fewer bytes only at the end of input. The next call overwrites the result. */
+  async read(maxByteCount: number): Promise<Uint8Array> {
+    if (this.output.length < maxByteCount) this.output = new Uint8Array(maxByteCount);
+    const target = this.output.subarray(0, maxByteCount);
     let offset = 0;
     while (offset < target.length) {
       const chunk = this.buffered.pop() ?? (await this.readChunk());
@@ -18,12 +21,7 @@ export class ByteReader {
       offset += byteCount;
       if (byteCount < chunk.length) this.buffered.push(chunk.subarray(byteCount));
     }
-    return offset;
-  }
-
-  async read(maxByteCount: number): Promise<Uint8Array> {
-    const bytes = new Uint8Array(maxByteCount);
-    return bytes.subarray(0, await this.readInto(bytes));
+    return target.subarray(0, offset);
   }
 
   /** Puts a copy of `bytes` back in front of the input. */

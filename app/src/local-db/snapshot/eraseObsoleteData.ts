@@ -3,8 +3,9 @@ import { getVisibility, type Visibility } from '@carryfolio/contract/visibility'
 import type { SqlConnection } from '../../core/services';
 import type { ConnectionQueue } from '../connectionQueue';
 
-/** Bounds the rollback journal of one step and the time that a read waits behind it. */
-const ENTRY_PAGES_PER_STEP = 500;
+// These bound the rollback journal of one step and the time that a read waits behind it.
+const ENTRY_PAGES_PER_STEP = 1_000;
+const FREE_PAGES_PER_STEP = 500;
 
 interface ObsoleteSnapshot {
   id: number;
@@ -90,6 +91,20 @@ async function runErasingStep(
   return snapshot;
 }
 
+/**
+ * Shrinks the file by one step and returns whether it did. Free pages can hold the rows of a
+ * download that was rolled back, which secure_delete does not overwrite.
+ */
+async function releaseFreePages(connection: SqlConnection): Promise<boolean> {
+  const [row] = await connection.getAllAsync<{ freelist_count: number }>(
+    'PRAGMA freelist_count',
+    [],
+  );
+  if (!row?.freelist_count) return false;
+  await connection.execAsync(`PRAGMA incremental_vacuum(${FREE_PAGES_PER_STEP})`);
+  return true;
+}
+
 /** Returns the ids of the companies whose published snapshot was pruned. */
 export async function eraseObsoleteData(
   queue: ConnectionQueue,
@@ -97,10 +112,13 @@ export async function eraseObsoleteData(
 ): Promise<string[]> {
   const prunedCompanyIds = new Set<string>();
   while (true) {
-    const snapshot = await queue.runExclusive((connection) =>
+    const snapshot = await queue.runDurableTask((connection) =>
       runErasingStep(connection, getDownloadingIds()),
     );
-    if (!snapshot) return [...prunedCompanyIds];
+    if (!snapshot) break;
     if (snapshot.companyId !== null) prunedCompanyIds.add(snapshot.companyId);
   }
+  let hasFreePages = true;
+  while (hasFreePages) hasFreePages = await queue.runTask(releaseFreePages);
+  return [...prunedCompanyIds];
 }

@@ -8,25 +8,27 @@ const extractAmount = (path: string) => `CAST(replace(${extractValue(path)}, '.'
 const extractBalance = (amountPath: string, sidePath: string) =>
   `${extractAmount(amountPath)} * iif(${extractValue(sidePath)} = 'Cr', -1, 1)`;
 
-const ARRAY_OF_ROWS = `'[' || CAST(? AS TEXT) || ']'`;
-// JSON strings cannot hold a raw line feed, so every one is the end of a page.
-const ARRAY_OF_PAGES = `'[[' || replace(CAST(? AS TEXT), char(10) || ',', '],[') || ']]'`;
+// LIMIT and OFFSET stop SQLite from flattening this and parsing `item` once per column.
+const SELECT_ROWS = `
+  SELECT ? AS snapshot_id, ? + key AS position, jsonb(value) AS item
+  FROM json_each('[' || CAST(? AS TEXT) || ']')
+  LIMIT -1 OFFSET 0`;
 
-/** LIMIT and OFFSET stop SQLite from flattening the subquery and parsing `item` once per column. */
-function buildInsert(table: string, jsonArray: string, columns: Record<string, string>): string {
+// One item for each line. JSON strings cannot hold a raw line feed, so every one ends a page.
+const SELECT_PAGES = `
+  SELECT ? AS snapshot_id, ? + key AS position, jsonb(value) AS item, value AS item_json
+  FROM json_each('[[' || replace(CAST(? AS TEXT), char(10) || ',', '],[') || ']]')
+  LIMIT -1 OFFSET 0`;
+
+function buildInsert(table: string, selectItems: string, columns: Record<string, string>): string {
   return `
     INSERT INTO ${table} (snapshot_id, ${Object.keys(columns).join(', ')})
-    SELECT snapshot_id, ${Object.values(columns).join(', ')}
-    FROM (
-      SELECT ? AS snapshot_id, ? + key AS position, value AS item_json, jsonb(value) AS item
-      FROM json_each(${jsonArray})
-      LIMIT -1 OFFSET 0
-    )`;
+    SELECT snapshot_id, ${Object.values(columns).join(', ')} FROM (${selectItems})`;
 }
 
 /** Parameters: the snapshot id, the position of the batch's first row, and the batch's bytes. */
 export const INSERT_STATEMENTS: Record<Section, string> = {
-  ledgers: buildInsert('ledgers', ARRAY_OF_ROWS, {
+  ledgers: buildInsert('ledgers', SELECT_ROWS, {
     position: 'position',
     id: extractValue('.id'),
     name: extractValue('.name'),
@@ -35,15 +37,16 @@ export const INSERT_STATEMENTS: Record<Section, string> = {
     closing_balance: extractBalance('.closingBalance', '.closingSide'),
     search_text: extractValue('.searchText'),
   }),
-  entries: buildInsert('entry_pages', ARRAY_OF_PAGES, {
+  entries: buildInsert('entry_pages', SELECT_PAGES, {
     ledger_id: extractValue('[0].ledgerId'),
-    page_index: extractValue('[0].page.index'),
     first_date: extractValue('[0].date'),
-    debit_before: extractAmount('[0].page.debitBefore'),
-    credit_before: extractAmount('[0].page.creditBefore'),
+    last_date: extractValue('[0].page.lastDate'),
+    cumulative_count: extractValue('[0].page.entryCount'),
+    cumulative_debit: extractAmount('[0].page.debit'),
+    cumulative_credit: extractAmount('[0].page.credit'),
     entries_json: 'item_json',
   }),
-  products: buildInsert('products', ARRAY_OF_ROWS, {
+  products: buildInsert('products', SELECT_ROWS, {
     position: 'position',
     code_position: extractValue('.codePosition'),
     id: extractValue('.id'),
@@ -58,7 +61,7 @@ export const INSERT_STATEMENTS: Record<Section, string> = {
     last_movement: extractValue('.lastMovement'),
     search_text: extractValue('.searchText'),
   }),
-  bills: buildInsert('bills', ARRAY_OF_ROWS, {
+  bills: buildInsert('bills', SELECT_ROWS, {
     position: 'position',
     id: extractValue('.id'),
     ledger_id: extractValue('.ledgerId'),
@@ -69,7 +72,7 @@ export const INSERT_STATEMENTS: Record<Section, string> = {
     pending_amount: extractAmount('.pendingAmount'),
     search_text: extractValue('.searchText'),
   }),
-  contacts: buildInsert('contacts', ARRAY_OF_ROWS, {
+  contacts: buildInsert('contacts', SELECT_ROWS, {
     position: 'position',
     id: extractValue('.id'),
     ledger_id: extractValue('.ledgerId'),

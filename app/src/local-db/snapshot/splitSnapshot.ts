@@ -12,7 +12,7 @@ import { CacheError } from '../CacheError';
 import type { ByteReader } from './ByteReader';
 
 const MAX_HEADER_BYTES = 8 * 1024;
-const BATCH_BYTES = 1024 * 1024;
+const BATCH_BYTES = 256 * 1024;
 const LINE_FEED = 0x0a;
 const COMMA = 0x2c;
 

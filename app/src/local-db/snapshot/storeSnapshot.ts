@@ -28,23 +28,25 @@ export async function storeSnapshot(
   try {
     const header = await readHeader(reader);
     if (header.company.id !== companyId) throw new CacheError('invalidSnapshot');
-    const snapshotId = await queue.runExclusive(async (connection) => {
+    const snapshotId = await queue.runDurableTask(async (connection) => {
       const id = await insertHeader(connection, header);
       onSnapshotCreated(id);
       return id;
     }, signal);
 
+    await queue.beginBulkTransaction(signal);
     let position = 0;
     for await (const { section, bytes } of readBatches(reader, header)) {
       const params = [snapshotId, position, bytes];
-      const { changes } = await queue.runExclusive(
+      const { changes } = await queue.runTask(
         (connection) => connection.runAsync(INSERT_STATEMENTS[section], params),
         signal,
       );
       position += changes;
     }
+    await queue.commitBulkTransaction(signal);
 
-    await queue.runExclusive(
+    await queue.runDurableTask(
       (connection) => recordSyncSuccess(connection, companyId, syncedAt, snapshotId),
       signal,
     );

@@ -5,6 +5,7 @@ import { toCacheError } from './CacheError';
 import { applyMigrations } from './migrations/applyMigrations';
 import { rollBack } from './transaction';
 
+// SQLCipher cannot read the page size from an encrypted file, so every connection sets it first.
 // secure_delete overwrites deleted rows. A negative cache_size is in KiB.
 const CONNECTION_PRAGMAS =
   'PRAGMA page_size = 16384; PRAGMA secure_delete = ON; PRAGMA cache_size = -16384';

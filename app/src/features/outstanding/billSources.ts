@@ -3,10 +3,21 @@ import { getBillTotals, listBills } from '../../local-db/repositories/bills';
 import { findParty } from '../../local-db/repositories/contacts';
 import type { BillRow, BillTotals, Party } from '../../local-db/rows';
 import type { ListSource } from '../companies/ListSource';
-import { readAgeing, toBillFilter, type Ageing, type OutstandingFilter } from './ageing';
+import {
+  ALL_DAYS,
+  readAgeing,
+  toBillFilter,
+  type Ageing,
+  type OutstandingFilter,
+  type OverdueRange,
+} from './ageing';
 
 /** It has no overdue range: a party's total always covers all its bills of the kind. */
 export type PartyFilter = Required<Pick<OutstandingFilter, 'kind' | 'ledgerId' | 'today'>>;
+
+export interface BillSummary extends BillTotals {
+  overdueRange: OverdueRange;
+}
 
 export interface PartyOutstanding extends Ageing {
   party: Party;
@@ -20,12 +31,14 @@ function sumBills(bills: BillRow[]): BillTotals {
   };
 }
 
-export function createBillSource(filter: OutstandingFilter): ListSource<BillRow, BillTotals> {
+export function createBillSource(filter: OutstandingFilter): ListSource<BillRow, BillSummary> {
   const billFilter = toBillFilter(filter);
   return {
-    key: ['bills', billFilter],
-    readSummary: async (reader, allRows) =>
-      allRows ? sumBills(allRows) : getBillTotals(reader, billFilter),
+    key: ['bills', filter],
+    readSummary: async (reader, allRows) => ({
+      ...(allRows ? sumBills(allRows) : await getBillTotals(reader, billFilter)),
+      overdueRange: filter.overdueRange ?? ALL_DAYS,
+    }),
     readRows: (reader, after) => listBills(reader, billFilter, after),
   };
 }

@@ -9,12 +9,11 @@ import { formatCountOf, formatMoney } from '../../core/format/numbers';
 import { joinDetails, joinSpoken } from '../../core/format/text';
 import { usePagedList } from '../../features/companies/useBooks';
 import { useOpenCompany } from '../../features/companies/useCompany';
-import { ALL_DAYS, type OverdueRange } from '../../features/outstanding/ageing';
-import { createBillSource } from '../../features/outstanding/billSources';
+import { ALL_DAYS } from '../../features/outstanding/ageing';
+import { createBillSource, type BillSummary } from '../../features/outstanding/billSources';
 import { BILL_KIND_LABELS, formatOverdueRange } from '../../features/outstanding/outstandingLabels';
 import { defineBillListReport } from '../../features/outstanding/outstandingReports';
 import { useToday } from '../../features/runtime/useRuntime';
-import type { BillTotals } from '../../local-db/rows';
 import type { ScreenProps } from '../routes';
 import { BooksList } from '../shared/BooksList';
 import { NO_BILLS, NO_BILLS_IN_RANGE, NO_MATCH } from '../shared/emptyStates';
@@ -23,11 +22,12 @@ import { DataScreen } from '../shared/StackScreen';
 import { BillListRow } from './BillListRow';
 import { OverdueChips } from './OverdueChips';
 
-function TotalDock({ totals, overdueRange }: { totals: BillTotals; overdueRange: OverdueRange }) {
+function TotalDock({ summary }: { summary: BillSummary }) {
+  const { billCount, overdueRange } = summary;
   const company = useOpenCompany();
-  const total = formatMoney(totals.total, company);
+  const total = formatMoney(summary.total, company);
   const scope = joinDetails(
-    formatCountOf('bill', totals.billCount, company),
+    formatCountOf('bill', billCount, company),
     overdueRange !== ALL_DAYS && `${formatOverdueRange(overdueRange)} days`,
   );
   return (
@@ -83,7 +83,7 @@ export function BillListScreen({ route, navigation }: ScreenProps<'BillList'>) {
         filterKey={JSON.stringify(filter)}
         emptyState={search ? NO_MATCH : emptyState}
       />
-      {list.summary && <TotalDock totals={list.summary} overdueRange={overdueRange} />}
+      {list.summary && <TotalDock summary={list.summary} />}
     </DataScreen>
   );
 }

@@ -26,7 +26,7 @@ export const companySchema = z.object({
 });
 export type Company = z.infer<typeof companySchema>;
 
-export const listedCompanySchema = companySchema.extend({
+const listedCompanySchema = companySchema.extend({
   dataVersion: z.int(),
   pushedAt: z.iso.datetime(),
   // Not an enum: an installed app must accept a reply that names a module added later.

@@ -39,7 +39,7 @@ export function getSectionPrefix(section: Section): string {
 export const SNAPSHOT_SUFFIX = ']}\n';
 
 export const snapshotHeaderSchema = z.object({
-  formatVersion: z.literal(SNAPSHOT_FORMAT_VERSION),
+  formatVersion: z.literal<number>(SNAPSHOT_FORMAT_VERSION),
   dataVersion: z.int(),
   company: companySchema,
   permissions: z.tuple([

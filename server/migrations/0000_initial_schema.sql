@@ -1,3 +1,11 @@
+CREATE TABLE "company_writes" (
+	"installation_id" uuid NOT NULL,
+	"company_id" text NOT NULL,
+	"last_received_sequence" integer DEFAULT 1 NOT NULL,
+	"last_applied_sequence" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "company_writes_installation_id_company_id_pk" PRIMARY KEY("installation_id","company_id")
+);
+--> statement-breakpoint
 CREATE TABLE "installations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -54,6 +62,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_user_id_unique" UNIQUE("user_id")
 );
 --> statement-breakpoint
+ALTER TABLE "company_writes" ADD CONSTRAINT "company_writes_installation_id_installations_id_fk" FOREIGN KEY ("installation_id") REFERENCES "public"."installations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "permissions" ADD CONSTRAINT "permissions_auth_uid_users_auth_uid_fk" FOREIGN KEY ("auth_uid") REFERENCES "public"."users"("auth_uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_auth_uid_users_auth_uid_fk" FOREIGN KEY ("auth_uid") REFERENCES "public"."users"("auth_uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "snapshot_chunks" ADD CONSTRAINT "snapshot_chunks_snapshot_id_snapshots_id_fk" FOREIGN KEY ("snapshot_id") REFERENCES "public"."snapshots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

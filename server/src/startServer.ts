@@ -12,7 +12,7 @@ const CLEANUP_INTERVAL_MS = 5 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 const IDLE_POLL_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections, waits for running requests and closes the database pool. */
   stop(): Promise<void>;

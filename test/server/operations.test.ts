@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { PassThrough } from 'node:stream';
+import { buildBooks, toCompanyPush } from '@carryfolio/dev/fixtures/buildBooks';
 import {
   createTemporaryDatabase,
   spawnServerProcess,
@@ -103,6 +105,27 @@ test('parallel pushes of one company leave one version', async () => {
     ['a', 'b', 'c', 'd'].map((marker) => pushBooks(server.desktop, buildMarkedBooks(marker))),
   );
   expect(await fetchCompanies(server, server.token)).toHaveLength(1);
+});
+
+test.each([
+  ['push', (desktop) => pushBooks(desktop, { company: { name: 'Later' } }), [{ name: 'Later' }]],
+  ['deletion', (desktop) => desktop.deleteCompany('main'), []],
+])('a slow push does not undo a later %s', async (_name, sendLaterRequest, expected) => {
+  const server = await startSeededServer();
+  const body = new PassThrough();
+  body.write(' ');
+  const slowPush = sendRequest(server, 'PUT /desktop/companies/main', {
+    bearer: server.installationKey,
+    body,
+  });
+  const readWrites = async () =>
+    (await runSql(server.database.url, 'SELECT * FROM company_writes')).rows;
+  await expect.poll(readWrites, { timeout: 8_000 }).toMatchObject([{ last_received_sequence: 2 }]);
+
+  await sendLaterRequest(server.desktop);
+  body.end(JSON.stringify(toCompanyPush(buildBooks({ company: { name: 'Earlier' } }))));
+  expect((await slowPush).status).toBe(200);
+  expect(await fetchCompanies(server, server.token)).toMatchObject(expected);
 });
 
 test('the server recovers by itself after losing the database', async () => {

@@ -107,6 +107,17 @@ describe('throttling', () => {
     expect((await signIn(server)).status).toBe(200);
   });
 
+  test('a new password ends the lockout', async () => {
+    const server = await startSeededServer();
+    await guessPasswords(server, MAX_FAILURES_PER_USER);
+    await server.desktop.putUser('meera', {
+      displayName: 'Meera',
+      password: 'new',
+      permissions: [],
+    });
+    expect((await signIn(server, { password: 'new' })).status).toBe(200);
+  });
+
   test('a burst of valid sign-ins is not throttled', async () => {
     const server = await startSeededServer();
     const responses = await Promise.all(

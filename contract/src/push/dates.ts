@@ -8,7 +8,7 @@ const DATE_FORMATS = [
 ];
 // A time with no zone, or midnight in any zone. Any other instant could mean either of two days.
 const IGNORABLE_TIME =
-  /[T ](?:\d\d:\d\d(?::\d\d(?:\.\d+)?)?|00:00:00(?:\.0+)?(?:Z|[+-]\d\d:?\d\d))$/;
+  /[T ](?:[0-2]?\d:[0-5]\d(?::\d\d(?:\.\d+)?)?|00:00(?::00(?:\.0+)?)?(?:Z|[+-]\d\d:?\d\d))$/;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 

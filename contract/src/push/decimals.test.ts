@@ -74,6 +74,7 @@ test.each([
   ['1085.00', '1085'],
   ['-0.0', '0'],
   ['.125', '0.125'],
+  [0.1 + 0.2, '0.3'],
   [1e-7, '0.0000001'],
 ])('the quantity %s is %s', (value, expected) => {
   expect(parseQuantity(value)).toBe(expected);

@@ -63,7 +63,9 @@ export function parseRate(value: string | number): Hundredths {
 
 /** Returns the quantity as decimal text with no redundant zero or sign. */
 export function parseQuantity(value: string | number): string {
-  const { isNegative, integerDigits, fractionDigits } = parseDecimal(value);
+  // Digits past the fifteenth are binary rounding noise, as in 0.30000000000000004.
+  const quantity = typeof value === 'number' ? Number(value.toPrecision(15)) : value;
+  const { isNegative, integerDigits, fractionDigits } = parseDecimal(quantity);
   const magnitude = `${BigInt(integerDigits)}${fractionDigits && `.${fractionDigits}`}`;
   return isNegative && magnitude !== '0' ? `-${magnitude}` : magnitude;
 }

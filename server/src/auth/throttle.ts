@@ -16,8 +16,8 @@ export interface SignInAttempt {
 const { attemptCount, expiresAt } = signInCounters;
 
 // Hashed because a mistyped user ID is often a password.
-const getUserKey = (attempt: SignInAttempt) => hash('sha256', `user:${attempt.userId}`);
-const getAddressKey = (attempt: SignInAttempt) =>
+const hashUserId = (userId: string) => hash('sha256', `user:${userId}`);
+const hashClientAddress = (attempt: SignInAttempt) =>
   hash('sha256', `address:${attempt.clientAddress}`);
 
 async function incrementCounter(transaction: Transaction, key: string, limit: number) {
@@ -47,16 +47,23 @@ async function incrementCounter(transaction: Transaction, key: string, limit: nu
  */
 export async function recordAttempt(database: Database, attempt: SignInAttempt): Promise<void> {
   await runTransaction(database, async (transaction) => {
-    await incrementCounter(transaction, getUserKey(attempt), MAX_FAILURES_PER_USER);
-    await incrementCounter(transaction, getAddressKey(attempt), MAX_FAILURES_PER_ADDRESS);
+    await incrementCounter(transaction, hashUserId(attempt.userId), MAX_FAILURES_PER_USER);
+    await incrementCounter(transaction, hashClientAddress(attempt), MAX_FAILURES_PER_ADDRESS);
   });
+}
+
+export async function resetUserCounter(
+  database: Database | Transaction,
+  userId: string,
+): Promise<void> {
+  await database.delete(signInCounters).where(eq(signInCounters.key, hashUserId(userId)));
 }
 
 /** Resets the user's counter and removes `attempt` from the address's counter. */
 export async function recordSuccess(database: Database, attempt: SignInAttempt): Promise<void> {
-  await database.delete(signInCounters).where(eq(signInCounters.key, getUserKey(attempt)));
+  await resetUserCounter(database, attempt.userId);
   await database
     .update(signInCounters)
     .set({ attemptCount: sql`greatest(${attemptCount} - 1, 0)` })
-    .where(eq(signInCounters.key, getAddressKey(attempt)));
+    .where(eq(signInCounters.key, hashClientAddress(attempt)));
 }

@@ -70,6 +70,20 @@ export const signInCounters = pgTable('sign_in_counters', {
   expiresAt: timestamptz().notNull(),
 });
 
+/** Orders the pushes and deletions of one company by their arrival. */
+export const companyWrites = pgTable(
+  'company_writes',
+  {
+    installationId: uuid()
+      .notNull()
+      .references(() => installations.id, CASCADE),
+    companyId: text().notNull(),
+    lastReceivedSequence: integer().notNull().default(1),
+    lastAppliedSequence: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.installationId, table.companyId] })],
+);
+
 export const snapshots = pgTable(
   'snapshots',
   {

@@ -13,12 +13,20 @@ import type { BuiltSnapshot } from '../snapshot/buildSnapshot';
 import { processPush } from './processPush';
 import type { PushWorkerReply } from './pushWorker';
 
-/** A body of this size takes a few milliseconds, far less than starting a process. */
-const MAX_INLINE_BYTES = 128 * 1024;
+/** A body of this size takes less time than starting a process. */
+const MAX_INLINE_BYTES = 16 * 1024;
 const WORKER_HEAP_MEGABYTES = 2048;
 const TSX_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 const workerQueue = new PQueue({ concurrency: 4 });
+const installationQueues = new Map<string, PQueue>();
+
+/** Keeps one installation's stalled uploads from occupying every worker. */
+function getInstallationQueue(installationId: string): PQueue {
+  const queue = installationQueues.get(installationId) ?? new PQueue({ concurrency: 2 });
+  installationQueues.set(installationId, queue);
+  return queue;
+}
 
 /** Uses a process because a thread that exhausts its heap in JSON.parse aborts the whole server. */
 async function runWorker(body: RequestBody): Promise<BuiltSnapshot> {
@@ -29,6 +37,8 @@ async function runWorker(body: RequestBody): Promise<BuiltSnapshot> {
       execArgv: ['--import', TSX_URL, `--max-old-space-size=${WORKER_HEAP_MEGABYTES}`],
       stdio: ['pipe', 'inherit', 'ignore', 'ipc'],
       serialization: 'advanced',
+      // A stop signal sent to the server's process group must not end a running push.
+      detached: true,
     },
   );
   let reply = undefined as PushWorkerReply | undefined;
@@ -50,8 +60,9 @@ async function runWorker(body: RequestBody): Promise<BuiltSnapshot> {
 }
 
 /** Builds the snapshot for a push request without stalling other requests. */
-export function dispatchPush(c: Context): Promise<BuiltSnapshot> {
+export function dispatchPush(c: Context, installationId: string): Promise<BuiltSnapshot> {
   const body = getRequestBody(c, MAX_PUSH_BYTES);
   const isSmall = !body.isGzipped && Number(c.req.header('Content-Length')) <= MAX_INLINE_BYTES;
-  return isSmall ? processPush(body) : workerQueue.add(() => runWorker(body));
+  if (isSmall) return processPush(body);
+  return getInstallationQueue(installationId).add(() => workerQueue.add(() => runWorker(body)));
 }

@@ -21,7 +21,7 @@ function buildPushWith(path, value) {
   return JSON.parse(JSON.stringify(push));
 }
 
-function getRefusal(push) {
+function captureParseError(push) {
   try {
     parseBooks(push);
   } catch (error) {
@@ -45,7 +45,8 @@ describe('an equivalent spelling gives the same books', () => {
     ['entries[1].narration', null],
     ['entries[0].date', '2026-04-01T00:00:00'],
     ['entries[0].date', '2026-04-01T00:00:00.0000000+05:30'],
-    ['entries[0].date', '2026/4/1'],
+    ['entries[0].date', '2026-04-01T00:00Z'],
+    ['entries[0].date', '2026/4/1 9:30:00'],
     ['entries[0].date', '1-Apr-2026'],
     ['entries[0].companyId', 'main'],
     ['entries[0].unknownField', { nested: true }],
@@ -106,9 +107,12 @@ describe('a refusal names the row, the field and the cause', () => {
     ['source.version', '10.0', 'Unsupported version'],
     ['source.version', '91', 'Unsupported version'],
     ['source.product', 'another', 'Unsupported product'],
+    ['company.country', 'UK', 'Unknown'],
+    ['company.currency', 'RMB', 'Unknown'],
+    ['Bills', [], 'case-sensitive'],
     ['ledgers', undefined, 'array'],
   ])('%s = %j', (path, value, cause) => {
-    expect(getRefusal(buildPushWith(path, value))).toMatchObject({
+    expect(captureParseError(buildPushWith(path, value))).toMatchObject({
       code: 'validationFailed',
       problems: [{ path, message: expect.stringContaining(cause) }],
     });
@@ -116,5 +120,7 @@ describe('a refusal names the row, the field and the cause', () => {
 });
 
 test('a refusal lists at most 100 problems', () => {
-  expect(getRefusal(buildPushWith('entries', Array(5_000).fill({}))).problems).toHaveLength(100);
+  expect(captureParseError(buildPushWith('entries', Array(5_000).fill({}))).problems).toHaveLength(
+    100,
+  );
 });

@@ -22,7 +22,4 @@ async function buildReply(): Promise<PushWorkerReply> {
   }
 }
 
-// A stop signal reaches the whole process group, and the server waits for this push to finish.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
-
 process.send?.(await buildReply(), () => process.exit());

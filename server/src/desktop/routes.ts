@@ -2,10 +2,11 @@ import { idField } from '@carryfolio/contract/push/fields';
 import { userPushSchema } from '@carryfolio/contract/push/schemas';
 import { Hono, type Context } from 'hono';
 import { normalizeUserId } from '../auth/userId';
+import { HttpError } from '../http/HttpError';
 import { getRequestBody, readJson } from '../http/requestBody';
 import { parseInput } from '../http/validation';
 import type { ServerContext } from '../ServerContext';
-import { deleteCompany, replaceCompany, type CompanyKey } from './companies';
+import { allocateSequence, deleteCompany, replaceCompany, type CompanyKey } from './companies';
 import { dispatchPush } from './dispatchPush';
 import { requireInstallation } from './installations';
 import { deleteUser, replaceUser, type UserKey } from './users';
@@ -14,12 +15,22 @@ const MAX_USER_BYTES = 1024 * 1024;
 
 type DesktopContext = Context<{ Variables: { principal: { installationId: string } } }>;
 
+function parsePathId(c: DesktopContext, parameterName: string): string {
+  try {
+    // Hono leaves an invalid escape undecoded, which would store a garbled id.
+    decodeURIComponent(c.req.url);
+  } catch {
+    throw new HttpError('badRequest', `${parameterName} must be percent-encoded UTF-8.`);
+  }
+  return parseInput(idField, c.req.param(parameterName), [parameterName]);
+}
+
 function getCompanyKey(c: DesktopContext): CompanyKey {
-  return { ...c.var.principal, companyId: parseInput(idField, c.req.param('id'), ['id']) };
+  return { ...c.var.principal, companyId: parsePathId(c, 'id') };
 }
 
 function getUserKey(c: DesktopContext): UserKey {
-  const userId = parseInput(idField, c.req.param('userId'), ['userId']);
+  const userId = parsePathId(c, 'userId');
   return { ...c.var.principal, userId: normalizeUserId(userId) };
 }
 
@@ -28,8 +39,9 @@ export function createDesktopRoutes({ database }: ServerContext) {
     .use(requireInstallation(database))
     .put('/companies/:id', async (c) => {
       const key = getCompanyKey(c);
-      const snapshot = await dispatchPush(c);
-      await replaceCompany(database, key, snapshot);
+      const sequence = await allocateSequence(database, key);
+      const snapshot = await dispatchPush(c, key.installationId);
+      await replaceCompany(database, key, sequence, snapshot);
       return c.json({ id: key.companyId, ...snapshot.company });
     })
     .delete('/companies/:id', async (c) => {

@@ -3,6 +3,7 @@ import { normalizeModules } from '@carryfolio/contract/modules';
 import type { UserPush } from '@carryfolio/contract/push/schemas';
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
+import { resetUserCounter } from '../auth/throttle';
 import { acquireLock, runTransaction, type Database } from '../db/database';
 import { permissions, sessions, users } from '../db/schema';
 import { HttpError } from '../http/HttpError';
@@ -47,6 +48,7 @@ export async function replaceUser(database: Database, key: UserKey, push: UserPu
       .onConflictDoUpdate({ target: users.authUid, set: fields });
     if (passwordHash !== existing?.passwordHash) {
       await transaction.delete(sessions).where(eq(sessions.authUid, authUid));
+      await resetUserCounter(transaction, key.userId);
     }
 
     await transaction.delete(permissions).where(eq(permissions.authUid, authUid));

@@ -2,7 +2,6 @@ import type { Module } from '@carryfolio/contract/modules';
 import {
   getSectionPrefix,
   SECTIONS,
-  SNAPSHOT_FORMAT_VERSION,
   SNAPSHOT_SUFFIX,
   type SnapshotHeader,
 } from '@carryfolio/contract/snapshot';
@@ -46,7 +45,7 @@ function joinParts(parts: SnapshotPart[], manifest: PartManifest): Segment[] {
 function listSegments(snapshot: SnapshotMetadata, permission: Permission): Segment[] {
   const parts = selectSnapshotParts(permission.modules);
   const header: SnapshotHeader = {
-    formatVersion: SNAPSHOT_FORMAT_VERSION,
+    formatVersion: snapshot.formatVersion,
     dataVersion: computeDataVersion(snapshot.contentHash, permission.modules),
     company: { id: permission.companyId, ...snapshot.company },
     permissions: [permission],

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Books } from '@carryfolio/contract/books';
 import { listModuleSets } from '@carryfolio/contract/modules';
 import type { Company } from '@carryfolio/contract/phoneApi';
+import { SNAPSHOT_FORMAT_VERSION } from '@carryfolio/contract/snapshot';
 import {
   combineChecksums,
   computeChecksum,
@@ -24,6 +25,7 @@ export type PartManifest = Record<string, StoredPart>;
 
 export interface SnapshotMetadata {
   company: Omit<Company, 'id'>;
+  formatVersion: number;
   contentHash: string;
   manifest: PartManifest;
 }
@@ -77,5 +79,11 @@ export function buildSnapshot(books: Books): BuiltSnapshot {
     }
     manifest[part.key] = { ...checksum, chunkIndexes };
   }
-  return { company, contentHash: contentHash.digest('hex'), manifest, chunks };
+  return {
+    company,
+    formatVersion: SNAPSHOT_FORMAT_VERSION,
+    contentHash: contentHash.digest('hex'),
+    manifest,
+    chunks,
+  };
 }

@@ -15,7 +15,7 @@ function groupEntries(entries: LedgerEntry[], field: 'ledgerId' | 'date'): Itera
   return groups.values();
 }
 
-/** Breaks between days where it can, so that a page's totals often answer for a whole day. */
+/** Breaks between days where it can, so that a page's totals are usually end-of-day totals. */
 function* splitIntoPages(ledgerEntries: LedgerEntry[]): Generator<LedgerEntry[]> {
   const sortedEntries = ledgerEntries.toSorted((a, b) => compareDays(a.date, b.date));
   let page: LedgerEntry[] = [];

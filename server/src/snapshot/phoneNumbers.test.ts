@@ -15,9 +15,12 @@ test.each([
   expect(findFirstValidNumber(typed, 'IN').number).toBe('+919876543210');
 });
 
-test.each(['+9118765432', '12345', 'ask at the counter'])('"%s" is not valid', (typed) => {
-  expect(findFirstValidNumber(typed, 'IN')).toBeUndefined();
-});
+test.each(['+9118765432', '12345', '67891234/35', 'ask at the counter'])(
+  '"%s" is not valid',
+  (typed) => {
+    expect(findFirstValidNumber(typed, 'IN')).toBeUndefined();
+  },
+);
 
 test('a slash after an area code does not split the number', () => {
   expect(findFirstValidNumber('020/23456789', 'IN').number).toBe('+912023456789');

@@ -6,17 +6,21 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 
+// "020/25501234" is one number. Joining "67891234/35" would invent a valid mobile number.
+const AREA_CODE_SLASH = /^(0\d{1,4}) *\//;
 const NUMBER_SEPARATOR = /[/,;|&\n]|\bor\b/i;
 
 /** Returns the first valid number in `text`. A number without a prefix belongs to `country`. */
 export function findFirstValidNumber(text: string, country: string): PhoneNumber | undefined {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const asciiText = toAsciiDigits(text);
-  const [firstPiece = '', ...otherPieces] = asciiText.split(NUMBER_SEPARATOR);
-  // The whole text comes second, because a slash can also follow an area code: "020/25501234".
-  for (const candidate of new Set([firstPiece, asciiText, ...otherPieces])) {
-    const number = parsePhoneNumberFromString(candidate, defaultCountry);
-    if (number?.isValid()) return number;
+  const candidates = toAsciiDigits(text).replace(AREA_CODE_SLASH, '$1 ').split(NUMBER_SEPARATOR);
+  for (const candidate of candidates) {
+    const parsed = parsePhoneNumberFromString(candidate, defaultCountry);
+    // The slower search finds a number among words or among numbers separated by spaces.
+    const number = parsed?.isValid()
+      ? parsed
+      : findPhoneNumbersInText(candidate, { defaultCountry })[0]?.number;
+    if (number) return number;
   }
-  return findPhoneNumbersInText(asciiText, { defaultCountry })[0]?.number;
+  return undefined;
 }

@@ -36,8 +36,8 @@ function collectLedgerIds(rows: { ledgerId: string }[]): Set<string> {
 function getLedgerPart({ hasLedgers, billKinds, contactDetail }: Visibility): SnapshotPart {
   if (hasLedgers) return definePart('ledgers', (rows) => rows.ledgers);
   const hasContacts = contactDetail === 'full';
-  const reasons = hasContacts ? [...billKinds, 'contact'] : billKinds;
-  return definePart(`parties:${reasons.join('+')}`, ({ ledgers, bills, contacts }) => {
+  const referencingRowKinds = hasContacts ? [...billKinds, 'contact'] : billKinds;
+  return definePart(`parties:${referencingRowKinds.join('+')}`, ({ ledgers, bills, contacts }) => {
     const ledgerIds = collectLedgerIds([
       ...bills.filter((bill) => billKinds.includes(bill.kind)),
       ...(hasContacts ? contacts : []),

@@ -49,12 +49,12 @@ function buildBillRows({ bills }: Books, ledgerNames: LedgerNames) {
 }
 
 /** An invalid number keeps the typed text as its `value` and has no `display`. */
-function normalizeNumber(typed: string | null, country: string) {
-  const number = typed ? findFirstValidNumber(typed, country) : undefined;
+function normalizeNumber(rawText: string | null, country: string) {
+  const number = rawText ? findFirstValidNumber(rawText, country) : undefined;
   return {
-    value: number?.number ?? typed,
+    value: number?.number ?? rawText,
     display: number?.formatInternational() ?? null,
-    searchForms: [number?.number, typed, typed?.replace(/[\s().-]/g, '')],
+    searchForms: [number?.number, rawText, rawText?.replace(/[\s().-]/g, '')],
   };
 }
 

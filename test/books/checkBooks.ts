@@ -72,7 +72,7 @@ async function checkDirectory(server, directory, counts) {
     const cases = expectedCases[caseKind] ?? [];
     console.log(`${directory}: ${caseKind}, ${cases.length} cases`);
     for (const [index, expected] of cases.entries()) {
-      const actual = await cache.read(COMPANY_ID, (reader) => readAnswer(reader, expected));
+      const actual = await cache.readSnapshot(COMPANY_ID, (reader) => readAnswer(reader, expected));
       const differingFields = Object.keys(expected).filter(
         (field) => !isDeepStrictEqual(actual[field], expected[field]),
       );

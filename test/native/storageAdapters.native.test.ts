@@ -51,3 +51,12 @@ test('the token and the key never leave the device', async () => {
     'this device only',
   ]);
 });
+
+test('a connection whose keying failed is keyed before it is returned', async () => {
+  const execAsync = jest.fn().mockRejectedValueOnce(new Error('I/O error'));
+  openDatabaseAsync.mockResolvedValue({ execAsync });
+  const databaseFile = createDatabaseFile(databaseKeyStore);
+  await expect(databaseFile.open()).rejects.toThrow();
+  await databaseFile.open();
+  expect(execAsync).toHaveBeenCalledTimes(2);
+});

@@ -6,7 +6,7 @@ import { createSyncedPhone } from './phone';
 export async function cacheBooks(partialBooks, modules = undefined) {
   const { phone } = await createSyncedPhone(partialBooks, { modules });
   const runQuery = (query, ...args) =>
-    phone.runtime.cache.read(COMPANY_ID, (reader) => query(reader, ...args));
+    phone.runtime.cache.readSnapshot(COMPANY_ID, (reader) => query(reader, ...args));
   const readAllRows = (listRows, filter) =>
     collectPages(
       (after) => runQuery(listRows, filter, after),

@@ -72,7 +72,7 @@ export class TestPhone {
 
   /** Returns the rows that screens can read, without snapshot ids and positions. */
   dumpPublishedRows(companyId = COMPANY_ID) {
-    return this.runtime.cache.read(companyId, (reader) =>
+    return this.runtime.cache.readSnapshot(companyId, (reader) =>
       dumpTables(reader.queryRows, `snapshot_id = ${reader.snapshotId}`),
     );
   }

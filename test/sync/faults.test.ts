@@ -123,6 +123,15 @@ describe('with a full disk', () => {
     expect(phone.getCompany().modules).toEqual(['products']);
   });
 
+  test('a removal that cannot be saved is not undone by a restart', async () => {
+    const { phone, desktop, databaseFile } = await createOutdatedPhone();
+    await grantModules(desktop, ['products']);
+    databaseFile.beforeCall = createFailingHook(0, 0, DISK_FULL_MESSAGE);
+    await phone.sync();
+    await phone.start();
+    expect(await phone.dumpAllRows()).toEqual(NO_ROWS);
+  });
+
   test('the cache can still be cleared', async () => {
     const { phone, databaseFile } = await createOutdatedPhone();
     databaseFile.beforeCall = createFailingHook(0, 0, DISK_FULL_MESSAGE);

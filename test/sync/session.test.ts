@@ -1,7 +1,7 @@
 import { signOut } from '@carryfolio/app/src/features/session/sessionActions';
 import { isTokenExpiring } from '@carryfolio/app/src/features/session/tokenExpiry';
 import { createNodeDatabaseFile } from '@carryfolio/dev/fixtures/nodeDatabaseFile';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { grantModules, pushBooks } from '../support/accounts';
 import { createFailingHook, interceptStorage } from '../support/interceptStorage';
 import { createSyncedPhone, dumpFreshDownload, NO_ROWS, pauseNextDownload } from '../support/phone';
@@ -53,6 +53,16 @@ describe('after a 401', () => {
   });
 });
 
+test('a 401 survives a restart even if the token cannot be deleted at first', async () => {
+  const { desktop, phone } = await createSyncedPhone();
+  vi.spyOn(phone.services.tokenStore, 'deleteToken').mockRejectedValueOnce(new Error('Disk full'));
+  await desktop.deleteUser('meera');
+  await phone.sync();
+  await expect.poll(() => phone.device.token).toBeNull();
+  await phone.start();
+  expect(phone.getCompany()).toBeUndefined();
+});
+
 describe('sign-out', () => {
   test('ends the token on the server', async () => {
     const { backend, phone } = await createSyncedPhone();
@@ -75,11 +85,24 @@ describe('sign-out', () => {
     ]);
   });
 
+  test('on a full disk survives a restart', async () => {
+    const { phone } = await createSyncedPhone();
+    vi.spyOn(phone.services.keyValueStorage, 'setItem').mockRejectedValueOnce(
+      new Error('Disk full'),
+    );
+    vi.spyOn(phone.services.tokenStore, 'deleteToken').mockRejectedValueOnce(
+      new Error('Disk full'),
+    );
+    await signOut(phone.runtime);
+    await phone.start();
+    expect(phone.isSignedIn()).toBe(false);
+  });
+
   test('that is interrupted finishes at the next start', async () => {
     const databaseFile = interceptStorage(createNodeDatabaseFile());
     const { phone } = await createSyncedPhone(BOOKS, { databaseFile });
     databaseFile.beforeCall = createFailingHook(0, 0);
-    await signOut(phone.runtime);
+    await expect(signOut(phone.runtime)).rejects.toThrow();
     expect(await phone.dumpAllRows()).not.toEqual(NO_ROWS);
     await phone.start();
     expect(await phone.dumpAllRows()).toEqual(NO_ROWS);

@@ -5,7 +5,7 @@ import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import type { IconName } from './Icon';
-import { IconWell } from './IconWell';
+import { IconAvatar } from './Avatar';
 import { Column } from './layout';
 import { Overlay } from './Overlay';
 
@@ -32,7 +32,7 @@ export function Dialog({
         contentContainerStyle={styles.content}
       >
         <Column gap={8} style={styles.heading}>
-          <IconWell icon={icon} tone={tone} size={56} />
+          <IconAvatar icon={icon} tone={tone} size={56} />
           <AppText role="heading" variant="header" isCentered>
             {title}
           </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING, type Tone } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
-import { IconWell } from './IconWell';
+import { IconAvatar } from './Avatar';
 import { Column } from './layout';
 
 export interface EmptyStateProps {
@@ -18,7 +18,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, tone = 'action', title, message, children }: EmptyStateProps) {
   return (
     <Column style={styles.container}>
-      <IconWell icon={icon} tone={tone} size={72} />
+      <IconAvatar icon={icon} tone={tone} size={72} />
       <AppText variant="header" isCentered>
         {title}
       </AppText>

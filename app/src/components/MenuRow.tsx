@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconWell } from './IconWell';
+import { IconAvatar } from './Avatar';
 import { Column, Row } from './layout';
 import { ListRow } from './ListItem';
 
@@ -19,7 +19,7 @@ export interface MenuRowProps {
 
 export function MenuRow({ icon, tone = 'action', label, detail, onPress, children }: MenuRowProps) {
   return (
-    <ListRow leading={<IconWell icon={icon} tone={tone} />} onPress={onPress}>
+    <ListRow leading={<IconAvatar icon={icon} tone={tone} />} onPress={onPress}>
       <Row gap={8} wraps>
         <Column gap={2} style={styles.text}>
           <AppText variant="row">{label}</AppText>

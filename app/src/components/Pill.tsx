@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 9,
     paddingVertical: 4,
-    borderRadius: RADII.iconWell,
+    borderRadius: RADII.avatar,
   },
   label: { flexShrink: 1 },
 });

@@ -30,6 +30,6 @@ export function Skeleton() {
 }
 
 const styles = StyleSheet.create({
-  block: { borderRadius: RADII.iconWell },
+  block: { borderRadius: RADII.avatar },
   row: { padding: SPACING.gap },
 });

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.gap,
-    borderRadius: RADII.iconWell,
+    borderRadius: RADII.avatar,
   },
 });

@@ -4,13 +4,13 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { IconWell } from './IconWell';
+import { IconAvatar } from './Avatar';
 
 const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) =>
     isVisible && (
       <Card style={styles.card}>
-        <IconWell icon="alert-circle-outline" tone="bad" />
+        <IconAvatar icon="alert-circle-outline" tone="bad" />
         <AppText role="alert" variant="label" style={styles.message}>
           {text1}
         </AppText>

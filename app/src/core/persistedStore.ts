@@ -16,8 +16,11 @@ export interface StoreDefinition<State> {
 
 export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'> {
   load(): Promise<void>;
-  /** Applies and saves a change. If saving fails, it restores the previous state and rejects. */
-  update(getChanges: (state: State) => Partial<State>): Promise<void>;
+  /** Applies and saves a change. If saving fails, it rejects and by default reverts. */
+  update(
+    getChanges: (state: State) => Partial<State>,
+    options?: { revertsOnFailure: boolean },
+  ): Promise<void>;
 }
 
 /** zustand's `persist` is not used because, after a failed read, it overwrites the stored state. */
@@ -53,7 +56,7 @@ export function createPersistedStore<State extends object>(
   return {
     ...readonlyStore,
     load: () => queue.add(ensureLoaded),
-    update: (getChanges) =>
+    update: (getChanges, options = { revertsOnFailure: true }) =>
       queue.add(async () => {
         await ensureLoaded();
         const previous = readonlyStore.getState();
@@ -61,7 +64,7 @@ export function createPersistedStore<State extends object>(
         try {
           await storage.setItem(key, JSON.stringify({ version, state: readonlyStore.getState() }));
         } catch (error) {
-          setState(previous);
+          if (options.revertsOnFailure) setState(previous);
           throw error;
         }
       }),

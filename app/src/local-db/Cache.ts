@@ -17,7 +17,7 @@ export interface CachedCompany extends Company {
   lastError: string | null;
 }
 
-/** Read access to one published snapshot. It is valid only inside `Cache.read`. */
+/** Read access to one published snapshot. It is valid only inside `Cache.readSnapshot`. */
 export interface SnapshotReader {
   snapshotId: number;
   queryRows<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
@@ -51,9 +51,9 @@ export interface Cache {
   /** Erases every snapshot and keeps the company list. */
   clearSnapshots(): Promise<void>;
   /** Deletes the database file, even an unreadable one. The next call opens an empty cache. */
-  wipe(): Promise<void>;
+  deleteDatabase(): Promise<void>;
   /** Runs `query` on the company's published snapshot. No write interleaves with it. */
-  read<Result>(
+  readSnapshot<Result>(
     companyId: string,
     query: (reader: SnapshotReader) => Promise<Result>,
   ): Promise<Result>;

@@ -6,7 +6,7 @@ export type CacheErrorKind =
   | 'diskFull'
   /** The database file is corrupt, has a newer schema, or has lost its encryption key. */
   | 'unreadable'
-  /** `Cache.read` was called for a company with no published snapshot. */
+  /** `Cache.readSnapshot` was called for a company with no published snapshot. */
   | 'notDownloaded'
   /** Any other SQLite failure. */
   | 'storage';

@@ -31,7 +31,7 @@ export function createSqliteCache(databaseFile: DatabaseFile): Cache {
     removeCompany: (companyId) =>
       runDurableTask((connection) => companies.removeCompany(connection, companyId)),
     eraseObsoleteData: () => eraseObsoleteData(queue, getDownloadingIds),
-    wipe: queue.deleteDatabase,
+    deleteDatabase: queue.deleteDatabase,
 
     async storeSnapshot(source) {
       try {
@@ -46,7 +46,7 @@ export function createSqliteCache(databaseFile: DatabaseFile): Cache {
       await eraseObsoleteData(queue, getDownloadingIds);
     },
 
-    read: (companyId, query) =>
+    readSnapshot: (companyId, query) =>
       runTask(async (connection) => {
         const snapshotId = await companies.findPublishedSnapshotId(connection, companyId);
         if (snapshotId === null) throw new CacheError('notDownloaded');

@@ -7,11 +7,11 @@ export async function rollBack(connection: SqlConnection): Promise<void> {
 
 export async function runTransaction(
   connection: SqlConnection,
-  work: () => Promise<void>,
+  runQueries: () => Promise<void>,
 ): Promise<void> {
   try {
     await connection.execAsync('BEGIN IMMEDIATE');
-    await work();
+    await runQueries();
     await connection.execAsync('COMMIT');
   } catch (error) {
     await rollBack(connection);

@@ -70,7 +70,7 @@ export const TYPOGRAPHY = {
 
 export const RADII = {
   chip: 10,
-  iconWell: 12,
+  avatar: 12,
   control: 14,
   card: 16,
   dialog: 20,

@@ -16,7 +16,7 @@ beforeEach(() => {
 afterEach(() => vi.useRealTimers().unstubAllGlobals());
 
 async function sendWithDelay(request, delayMs) {
-  const outcome = request.send('', { delayMs }).catch((error) => error.kind);
+  const outcome = request.fetchUrl('', { delayMs }).catch((error) => error.kind);
   await vi.advanceTimersByTimeAsync(delayMs);
   return outcome;
 }
@@ -32,4 +32,12 @@ test('time between waits does not count', async () => {
   await sendWithDelay(request, 1_000);
   await vi.advanceTimersByTimeAsync(600_000);
   expect(await sendWithDelay(request, 58_000)).toBe('response');
+});
+
+test('an operation that ignores the abort still times out', async () => {
+  const outcome = new TimedRequest(NETWORK_TIMEOUT_MS)
+    .waitFor(() => new Promise(vi.fn()))
+    .catch((error) => error.kind);
+  await vi.advanceTimersByTimeAsync(NETWORK_TIMEOUT_MS);
+  expect(await outcome).toBe('timeout');
 });

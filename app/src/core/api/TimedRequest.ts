@@ -6,6 +6,7 @@ export class TimedRequest {
   private readonly controller = new AbortController();
   private readonly callerSignal: AbortSignal | undefined;
   private remainingMs: number;
+  private rejectPendingWait: (() => void) | undefined;
 
   constructor(timeoutMs: number, callerSignal?: AbortSignal) {
     this.remainingMs = timeoutMs;
@@ -17,9 +18,10 @@ export class TimedRequest {
   readonly close = (): void => {
     this.callerSignal?.removeEventListener('abort', this.close);
     this.controller.abort();
+    this.rejectPendingWait?.();
   };
 
-  send(url: string, init: RequestInit): Promise<Response> {
+  fetchUrl(url: string, init: RequestInit): Promise<Response> {
     return this.waitFor(() => fetch(url, { ...init, signal: this.controller.signal }));
   }
 
@@ -28,7 +30,11 @@ export class TimedRequest {
     const startTime = performance.now();
     const timer = setTimeout(this.close, Math.max(this.remainingMs, 0));
     try {
-      return await networkOperation();
+      // On iOS, expo/fetch can leave a read pending after an abort, so `close` rejects the wait.
+      return await new Promise<Result>((resolve, reject) => {
+        this.rejectPendingWait = reject;
+        networkOperation().then(resolve, reject);
+      });
     } catch {
       // expo/fetch reports an abort as a network error, so only the signals tell them apart.
       throwIfAborted(this.callerSignal);

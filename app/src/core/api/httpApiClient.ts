@@ -51,7 +51,7 @@ async function* readChunks(request: TimedRequest, body: ReadableStream<Uint8Arra
 
 export function createHttpApiClient(serverUrl: string, timeoutMs = NETWORK_TIMEOUT_MS): ApiClient {
   async function fetchResponse(request: TimedRequest, path: string, init: RequestInit) {
-    const response = await request.send(serverUrl + path, init);
+    const response = await request.fetchUrl(serverUrl + path, init);
     if (response.ok) return response;
     const bodyText = await request.waitFor(() => response.text());
     throw new ApiError(classifyFailure(response.status, bodyText));

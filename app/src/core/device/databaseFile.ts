@@ -11,13 +11,15 @@ export interface DatabaseKeyStore {
 
 export function createDatabaseFile(keyStore: DatabaseKeyStore): DatabaseFile {
   let database: SQLiteDatabase | null = null;
+  let isKeyed = false;
   return {
     async open() {
-      if (database) return database;
+      if (database && isKeyed) return database;
       const key = await keyStore.getOrCreateKey();
-      database = await openDatabaseAsync(DATABASE_NAME);
+      database ??= await openDatabaseAsync(DATABASE_NAME);
       // SQLCipher needs this first. The x'…' form is a raw key and skips the slow key derivation.
       await database.execAsync(`PRAGMA key = "x'${key}'"`);
+      isKeyed = true;
       return database;
     },
 
@@ -25,6 +27,7 @@ export function createDatabaseFile(keyStore: DatabaseKeyStore): DatabaseFile {
       // deleteDatabaseAsync throws if the file is open or missing. Opening creates a missing one.
       const openDatabase = database ?? (await openDatabaseAsync(DATABASE_NAME));
       database = null;
+      isKeyed = false;
       try {
         await openDatabase.closeAsync();
         await deleteDatabaseAsync(DATABASE_NAME);

@@ -16,11 +16,29 @@ function setCompanies({ companyStore, queryClient }: Runtime, cachedCompanies: C
   });
   companyStore.setState({ companies: replaceEqualDeep(previous, companies) });
 
-  for (const { id, modules } of previous) {
+  const reducedCompanies = previous.filter(({ id, modules }) => {
     const remainingModules = companies.find((company) => company.id === id)?.modules ?? [];
-    if (modules.some((module) => !remainingModules.includes(module))) {
-      queryClient.removeQueries({ queryKey: [...BOOKS_QUERY_KEY, id] });
+    return modules.some((module) => !remainingModules.includes(module));
+  });
+  for (const { id } of reducedCompanies)
+    queryClient.removeQueries({ queryKey: [...BOOKS_QUERY_KEY, id] });
+  return { hasLostAccess: reducedCompanies.length > 0 };
+}
+
+/** If a loss of access cannot be saved, a restart would undo it, so the cache is deleted. */
+async function saveAccess(
+  runtime: Runtime,
+  hasLostAccess: boolean,
+  writeToCache: () => Promise<void>,
+) {
+  try {
+    await writeToCache();
+  } catch (error) {
+    if (hasLostAccess) {
+      await runtime.cache.deleteDatabase();
+      await reloadCompanies(runtime);
     }
+    throw error;
   }
 }
 
@@ -28,7 +46,7 @@ function setGrants(runtime: Runtime, companies: Pick<ListedCompany, 'id' | 'modu
   runtime.companyStore.setState({
     grants: new Map(companies.map(({ id, modules }) => [id, modules])),
   });
-  setCompanies(runtime, runtime.companyStore.getState().companies);
+  return setCompanies(runtime, runtime.companyStore.getState().companies);
 }
 
 export async function reloadCompanies(runtime: Runtime): Promise<void> {
@@ -44,20 +62,20 @@ export async function applyCompanyList(
   runtime: Runtime,
   companies: ListedCompany[],
 ): Promise<void> {
-  setGrants(runtime, companies);
-  await runtime.cache.applyCompanyList(companies);
+  const { hasLostAccess } = setGrants(runtime, companies);
+  await saveAccess(runtime, hasLostAccess, () => runtime.cache.applyCompanyList(companies));
   await reloadCompanies(runtime);
 }
 
 export async function removeCompany(runtime: Runtime, companyId: string): Promise<void> {
   const { companies, grants } = runtime.companyStore.getState();
   grants?.delete(companyId);
-  setCompanies(runtime, companies);
-  await runtime.cache.removeCompany(companyId);
+  const { hasLostAccess } = setCompanies(runtime, companies);
+  await saveAccess(runtime, hasLostAccess, () => runtime.cache.removeCompany(companyId));
 }
 
 /** Drops all accounting data from memory and keeps a pending reload from restoring it. */
-export function forgetCompanies(runtime: Runtime): void {
+export function clearCompanyState(runtime: Runtime): void {
   setGrants(runtime, []);
   runtime.companyStore.setState({ isCacheUnreadable: false });
 }
@@ -77,8 +95,11 @@ export function eraseObsoleteData(runtime: Runtime): Promise<void> {
   });
 }
 
-export function selectCompany({ settingsStore }: Runtime, companyId: string | null): Promise<void> {
-  return settingsStore.update(() => ({ lastCompanyId: companyId }));
+/** The selection holds in memory even if it cannot be saved. */
+export function selectCompany(runtime: Runtime, companyId: string | null): Promise<void> {
+  return runBestEffort(runtime, () =>
+    runtime.settingsStore.update(() => ({ lastCompanyId: companyId }), { revertsOnFailure: false }),
+  );
 }
 
 export async function clearCachedData(runtime: Runtime): Promise<void> {
@@ -88,9 +109,9 @@ export async function clearCachedData(runtime: Runtime): Promise<void> {
     await runtime.cache.clearSnapshots();
   } catch {
     // Erasing rows needs journal space and a readable file. Deleting the file needs neither.
-    await runtime.cache.wipe();
+    await runtime.cache.deleteDatabase();
   }
-  await runBestEffort(runtime, () => selectCompany(runtime, null));
+  await selectCompany(runtime, null);
   await reopenCache(runtime);
 }
 
@@ -102,6 +123,6 @@ export async function reopenCache(runtime: Runtime): Promise<void> {
 /** Replaces an unreadable cache with an empty one. */
 export async function replaceCache(runtime: Runtime): Promise<void> {
   cancelSync(runtime);
-  await runtime.cache.wipe();
+  await runtime.cache.deleteDatabase();
   await reopenCache(runtime);
 }

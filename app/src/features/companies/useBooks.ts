@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { SnapshotReader } from '../../local-db/Cache';
 import { getNextCursor } from '../../local-db/paging';
@@ -15,14 +15,15 @@ function useBooksReader(key: unknown[]) {
   const { id: companyId, modules } = useOpenCompany();
   async function readBooks<Result>(query: BooksQuery<Result>): Promise<Result> {
     try {
-      return await runtime.cache.read(companyId, query);
+      return await runtime.cache.readSnapshot(companyId, query);
     } catch (error) {
       reportFailure(runtime, error, 'storage');
       throw error;
     }
   }
   // With `modules` in the key, a newly granted tile never shows a figure read before the grant.
-  return { queryKey: [...BOOKS_QUERY_KEY, companyId, modules, ...key], readBooks };
+  const modulesKey = `modules:${modules.join()}`;
+  return { queryKey: [...BOOKS_QUERY_KEY, companyId, modulesKey, ...key], modulesKey, readBooks };
 }
 
 export interface ReadState {
@@ -60,7 +61,7 @@ export interface PagedList<Row, Summary> extends ReadState {
 export function usePagedList<Row, Summary>(
   source: ListSource<Row, Summary>,
 ): PagedList<Row, Summary> {
-  const { queryKey, readBooks } = useBooksReader(source.key);
+  const { queryKey, modulesKey, readBooks } = useBooksReader(source.key);
   const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
     initialPageParam: null as Row | null,
@@ -71,7 +72,9 @@ export function usePagedList<Row, Summary>(
         return { rows: await source.readRows(reader, pageParam as Row), summary: null };
       }),
     getNextPageParam: (page) => getNextCursor(page.rows),
-    placeholderData: keepPreviousData,
+    // The previous filter's rows stay until the new ones arrive, unless the modules have changed.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey.includes(modulesKey) ? previousData : undefined,
   });
 
   const pages = isError ? undefined : data?.pages;

@@ -1,5 +1,10 @@
 import type { Credentials } from '@carryfolio/contract/phoneApi';
-import { applyCompanyList, forgetCompanies, reloadCompanies } from '../companies/companyActions';
+import {
+  applyCompanyList,
+  clearCompanyState,
+  reloadCompanies,
+  replaceCache,
+} from '../companies/companyActions';
 import { runBestEffort } from '../runtime/failureHandling';
 import type { Runtime } from '../runtime/Runtime';
 import { cancelSync } from '../sync/syncStore';
@@ -7,21 +12,29 @@ import { cancelSync } from '../sync/syncStore';
 function hideCache(runtime: Runtime): void {
   cancelSync(runtime);
   runtime.authStore.setState({ token: null });
-  forgetCompanies(runtime);
+  clearCompanyState(runtime);
 }
 
 /** Attempts every step, then rejects if any failed. */
 async function eraseUserData({ cache, services, sessionStore }: Runtime): Promise<void> {
-  // The session goes first: a start without one runs this again and so finishes an interrupted run.
-  const results = await Promise.allSettled([sessionStore.update(() => ({ session: null }))]);
-  results.push(
-    ...(await Promise.allSettled([
+  const deleteCredentials = () =>
+    Promise.allSettled([
+      sessionStore.update(() => ({ session: null })),
       services.tokenStore.deleteToken(),
-      cache.wipe(),
-      services.temporaryFiles.deleteAll(),
-    ])),
+    ]);
+
+  // A start without a session runs this again, which finishes an interrupted run.
+  await deleteCredentials();
+  const fileResults = await Promise.allSettled([
+    cache.deleteDatabase(),
+    services.temporaryFiles.deleteAll(),
+  ]);
+  // On a full disk, the credentials can be deleted only after the files have freed some space.
+  const credentialResults = await deleteCredentials();
+
+  const failure = [...fileResults, ...credentialResults].find(
+    (result) => result.status === 'rejected',
   );
-  const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;
 }
 
@@ -47,8 +60,10 @@ export async function signIn(runtime: Runtime, credentials: Credentials): Promis
   await sessionStore.update(() => ({
     session: { userId: credentials.userId, displayName, authUid, lastSignIn },
   }));
-  // A cache failure must not block sign-in, which is the only way to reach the recovery screen.
-  await runBestEffort(runtime, () => applyCompanyList(runtime, companies));
+  // A cache that cannot record the current permissions is replaced, and never blocks sign-in.
+  await runBestEffort(runtime, () =>
+    applyCompanyList(runtime, companies).catch(() => replaceCache(runtime)),
+  );
   await services.tokenStore.writeToken(token);
   runtime.authStore.setState({ token });
 }
@@ -58,11 +73,13 @@ export async function signOut(runtime: Runtime): Promise<void> {
   hideCache(runtime);
   // Offline, the server's copy of the token lasts until it expires.
   if (token) runtime.services.apiClient.signOut(token).catch(() => undefined);
-  await runBestEffort(runtime, () => eraseUserData(runtime));
+  await eraseUserData(runtime);
 }
 
 /** Handles a 401: the cache stays on disk, hidden, until the same user signs in again. */
 export async function discardToken(runtime: Runtime): Promise<void> {
   hideCache(runtime);
-  await runBestEffort(runtime, () => runtime.services.tokenStore.deleteToken());
+  await runBestEffort(runtime, () =>
+    runtime.services.tokenStore.deleteToken().catch(() => eraseUserData(runtime)),
+  );
 }

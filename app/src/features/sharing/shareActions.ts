@@ -31,7 +31,9 @@ export async function shareAsText(
   { cache, services }: Runtime,
   { companyId, readReport, signal }: ShareRequest,
 ): Promise<void> {
-  const report = await cache.read(companyId, (reader) => readReport(reader, MAX_TEXT_ROW_COUNT));
+  const report = await cache.readSnapshot(companyId, (reader) =>
+    readReport(reader, MAX_TEXT_ROW_COUNT),
+  );
   throwIfAborted(signal);
   await services.shareSheet.shareText(buildReportText(report), report.title);
 }
@@ -42,7 +44,7 @@ export async function shareAsPdf(
 ): Promise<void> {
   const { companyId, readReport, signal, onProgress } = request;
   const { clock, pdfPrinter, shareSheet, temporaryFiles } = services;
-  const report = await cache.read(companyId, async (reader) => {
+  const report = await cache.readSnapshot(companyId, async (reader) => {
     const withoutRows = await readReport(reader, 0);
     return withoutRows.rowCount > MAX_PDF_ROW_COUNT
       ? withoutRows

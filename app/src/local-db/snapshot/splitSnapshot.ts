@@ -25,7 +25,7 @@ export interface RowBatch {
 export async function readHeader(reader: ByteReader): Promise<SnapshotHeader> {
   const bytes = await reader.read(MAX_HEADER_BYTES);
   const [firstLine = ''] = new TextDecoder().decode(bytes).split('\n', 1);
-  // A newer format may change everything except the place of its version.
+  // A newer format may change everything except the position of formatVersion.
   const formatVersion = Number(/^\{"formatVersion":(\d+)/.exec(firstLine)?.[1]);
   if (formatVersion > SNAPSHOT_FORMAT_VERSION) throw new CacheError('newerFormat');
 

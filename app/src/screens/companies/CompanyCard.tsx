@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { InitialsWell } from '../../components/IconWell';
+import { InitialsAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
@@ -28,7 +28,7 @@ export function CompanyCard({ company, onPress }: { company: CachedCompany; onPr
       onPress={onPress}
     >
       <Row>
-        <InitialsWell name={company.name} tone="action" />
+        <InitialsAvatar name={company.name} tone="action" />
         <Column gap={3} isFlexible>
           <AppText variant="row">{company.name}</AppText>
           <AppText variant="detail" color="muted">

@@ -19,7 +19,6 @@ import type { CachedCompany } from '../../local-db/Cache';
 import { SPACING } from '../../theme/tokens';
 import { useAppNavigation } from '../routes';
 import { SignOutButton } from '../session/SignOutButton';
-import { useSaveAction } from '../shared/useSaveAction';
 import { useSyncRefreshControl } from '../shared/useSyncRefreshControl';
 import { CompanyCard } from './CompanyCard';
 
@@ -48,7 +47,6 @@ function NoCompanies() {
 export function CompanyPickerScreen() {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
-  const runSave = useSaveAction();
   const session = useSession();
   const selectedCompany = useSelectedCompany();
   const companies = useStore(runtime.companyStore, (state) => state.companies);
@@ -68,7 +66,7 @@ export function CompanyPickerScreen() {
     // During a download, the user may have chosen another company or left this screen.
     if (!isReady || lastPressedId.current !== id) return;
     if (id === selectedCompany?.id) navigation.goBack();
-    else await runSave(() => selectCompany(runtime, id));
+    else await selectCompany(runtime, id);
   }
 
   const header = (

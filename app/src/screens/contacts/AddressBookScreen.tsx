@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { ActionRow } from '../../components/actions';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { InitialsWell } from '../../components/IconWell';
+import { InitialsAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListItem';
 import { FixedContent } from '../../components/Screen';
@@ -50,7 +50,7 @@ const ContactListRow = memo(function ContactListRow({ contact }: { contact: Cont
           gap={6}
         >
           <Row>
-            <InitialsWell name={contact.name} tone={group.tone} />
+            <InitialsAvatar name={contact.name} tone={group.tone} />
             <Column gap={2} isFlexible>
               <AppText variant="row">{contact.name}</AppText>
               <AppText variant="detail" color="muted">

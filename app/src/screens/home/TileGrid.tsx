@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { estimateFigureWidth, HeroFigure } from '../../components/figures';
 import { Icon } from '../../components/Icon';
-import { IconWell } from '../../components/IconWell';
+import { IconAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { joinSpoken } from '../../core/format/text';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
@@ -22,7 +22,7 @@ function HeroTile({ title, icon, tone, figure, caption, ageing, onPress }: Tile)
       style={styles.hero}
     >
       <Row>
-        <IconWell icon={icon} tone={tone} />
+        <IconAvatar icon={icon} tone={tone} />
         <Column gap={2} isFlexible>
           <AppText variant="row">{title}</AppText>
           <AppText variant="detail" color="muted">
@@ -52,7 +52,7 @@ function SmallTile({ title, icon, tone, figure, caption, onPress }: Tile) {
       style={[styles.small, { flexBasis }]}
     >
       <Row gap={8}>
-        <IconWell icon={icon} tone={tone} size={36} />
+        <IconAvatar icon={icon} tone={tone} size={36} />
         <Column isFlexible>
           <AppText variant="label">{title}</AppText>
         </Column>

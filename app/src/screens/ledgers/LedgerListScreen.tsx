@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipGroup } from '../../components/Chips';
 import { Amount } from '../../components/figures';
-import { InitialsWell } from '../../components/IconWell';
+import { InitialsAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListItem';
 import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -32,7 +32,7 @@ const LedgerListRow = memo(function LedgerListRow({ ledger }: { ledger: LedgerRo
   return (
     <ListRow
       label={joinSpoken(ledger.name, group.label, balance, meaning)}
-      leading={<InitialsWell name={ledger.name} tone={group.tone} />}
+      leading={<InitialsAvatar name={ledger.name} tone={group.tone} />}
       onPress={() => navigation.navigate('LedgerStatement', { ledgerId: ledger.id })}
     >
       <SplitLine text={ledger.name} variant="row">

@@ -7,7 +7,7 @@ import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SplitLine } from '../../components/SplitLine';
 import { SwitchRow } from '../../components/SwitchRow';
-import { IconWell } from '../../components/IconWell';
+import { IconAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { formatCountOf, formatMoney } from '../../core/format/numbers';
 import { joinDetails, joinSpoken } from '../../core/format/text';
@@ -41,7 +41,7 @@ const ProductListRow = memo(function ProductListRow({ product }: { product: Prod
     >
       <Column gap={8}>
         <Row>
-          <IconWell icon="cube-outline" tone={warning ? 'bad' : 'info'} />
+          <IconAvatar icon="cube-outline" tone={warning ? 'bad' : 'info'} />
           <Column gap={2} isFlexible>
             <SplitLine text={product.name} variant="row">
               <Pill label={stock} tone={warning ? 'bad' : 'good'} />

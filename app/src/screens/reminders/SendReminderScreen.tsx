@@ -2,7 +2,7 @@ import { AppText } from '../../components/AppText';
 import { Chip, ChipGroup } from '../../components/Chips';
 import { Amount } from '../../components/figures';
 import { IconButton } from '../../components/IconButton';
-import { InitialsWell } from '../../components/IconWell';
+import { InitialsAvatar } from '../../components/Avatar';
 import { ListCard, ListRow } from '../../components/ListItem';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/Screen';
@@ -36,7 +36,7 @@ function Recipient({ reminder }: { reminder: Reminder }) {
       <ListCard>
         <ListRow
           label={joinSpoken(party.name, amount, detail)}
-          leading={<InitialsWell name={party.name} tone="good" />}
+          leading={<InitialsAvatar name={party.name} tone="good" />}
         >
           <SplitLine text={party.name} variant="row">
             <Amount>{amount}</Amount>

@@ -1,6 +1,6 @@
 /* In CSS pixels. The stylesheet and the pagination both use these, so computed heights are exact. */
 
-/** A4 is 793.7 by 1122.5. The slack keeps rounding from spilling onto a blank page. */
+/** A4 is 793.7 by 1122.5. The margin keeps rounding errors from adding a blank page. */
 export const PAGE = { width: 792, height: 1112, padding: 40, footerHeight: 28 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.padding;
 

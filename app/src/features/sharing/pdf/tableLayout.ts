@@ -20,15 +20,15 @@ export function allocateColumnWidths(
   contentWidths: number[],
   tableWidth = CONTENT_WIDTH,
 ): number[] {
-  const slack = tableWidth - contentWidths.reduce((sum, width) => sum + width, 0);
-  if (slack >= 0) return contentWidths.map((width) => width + slack / columns.length);
+  const freeWidth = tableWidth - contentWidths.reduce((sum, width) => sum + width, 0);
+  if (freeWidth >= 0) return contentWidths.map((width) => width + freeWidth / columns.length);
 
   const wrappable = contentWidths
     .map((width, index) => ({ width, index, kind: columns[index]?.kind }))
     .filter(({ kind }) => kind === 'text' || kind === 'quantity')
     .sort((a, b) => a.width - b.width);
   const widths = [...contentWidths];
-  let remainingWidth = wrappable.reduce((sum, { width }) => sum + width, slack);
+  let remainingWidth = wrappable.reduce((sum, { width }) => sum + width, freeWidth);
   for (const [rank, { width, index }] of wrappable.entries()) {
     const widerColumnCount = wrappable.length - rank - 1;
     const allocatedWidth = Math.min(

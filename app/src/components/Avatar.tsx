@@ -7,29 +7,29 @@ import { Icon, type IconName } from './Icon';
 
 const DEFAULT_SIZE = 40;
 
-interface WellProps {
+interface AvatarProps {
   tone: Tone;
   size?: number;
 }
 
-function Well({ tone, size = DEFAULT_SIZE, children }: WellProps & { children: ReactNode }) {
+function Avatar({ tone, size = DEFAULT_SIZE, children }: AvatarProps & { children: ReactNode }) {
   const backgroundColor = getTint(useColors()[tone]);
-  const borderRadius = (RADII.iconWell * size) / DEFAULT_SIZE;
+  const borderRadius = (RADII.avatar * size) / DEFAULT_SIZE;
   return (
     <View
       aria-hidden
-      style={[styles.well, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[styles.avatar, { width: size, height: size, borderRadius, backgroundColor }]}
     >
       {children}
     </View>
   );
 }
 
-export function IconWell({ icon, tone, size = DEFAULT_SIZE }: WellProps & { icon: IconName }) {
+export function IconAvatar({ icon, tone, size = DEFAULT_SIZE }: AvatarProps & { icon: IconName }) {
   return (
-    <Well tone={tone} size={size}>
+    <Avatar tone={tone} size={size}>
       <Icon name={icon} color={tone} size={size / 2} />
-    </Well>
+    </Avatar>
   );
 }
 
@@ -42,14 +42,14 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-export function InitialsWell({ name, tone }: { name: string; tone: Tone }) {
+export function InitialsAvatar({ name, tone }: { name: string; tone: Tone }) {
   return (
-    <Well tone={tone}>
+    <Avatar tone={tone}>
       <AppText variant="label" color={tone} allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
-    </Well>
+    </Avatar>
   );
 }
 
-const styles = StyleSheet.create({ well: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ avatar: { alignItems: 'center', justifyContent: 'center' } });

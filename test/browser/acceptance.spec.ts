@@ -163,6 +163,7 @@ test('acceptance 11: sign-out leaves the first-time notice and the templates', a
   await app.launch();
   await expect(app.getText('Connect to the internet to sign in the first time.')).toBeVisible();
 
+  await app.page.goto('about:blank');
   await context.setOffline(false);
   await context.unrouteAll();
   await app.launch();

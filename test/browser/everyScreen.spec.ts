@@ -58,10 +58,10 @@ function findSmallControls() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-for (const [width, colorScheme] of [
-  [320, 'light'],
-  [390, 'dark'],
-  [768, 'light'],
+for (const [width, height, colorScheme] of [
+  [320, 568, 'light'],
+  [390, 844, 'dark'],
+  [768, 1024, 'light'],
 ]) {
   test(`every screen is accessible and unclipped at ${width} wide, ${colorScheme}`, async ({
     app,
@@ -69,7 +69,7 @@ for (const [width, colorScheme] of [
     page,
     openHome,
   }, testInfo) => {
-    await page.setViewportSize({ width, height: 800 });
+    await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await openHome(EXTREME_BOOKS);
     await context.setOffline(true);

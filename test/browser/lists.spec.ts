@@ -56,6 +56,18 @@ test('a group chip and a search narrow the ledgers together', async ({ app, open
   await expect(app.getButton(/Settled/)).toHaveText([/Anand Mills/]);
 });
 
+test('on a short screen, the search field keeps its focus while the rows change', async ({
+  app,
+  page,
+  openHome,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openHome();
+  await app.pressButtons(/^Ledgers/);
+  await app.getField('Search ledgers').pressSequentially('nothing', { delay: 50 });
+  await expect(app.getField('Search ledgers')).toHaveValue('nothing');
+});
+
 test('a custom range includes both of its ends', async ({ app, openHome }) => {
   await openHome({
     bills: [14, 15, 45, 46].map((days) => ({ kind: 'payable', dueDate: getDaysAgo(days) })),

@@ -45,14 +45,16 @@ test('a statement as text', async () => {
     '',
     'Total debit: ₹500.00',
     'Total credit: ₹2,000.00',
-    'Closing balance: ₹500.00 Cr',
+    'Closing balance (in your favour): ₹500.00 Cr',
   ]);
 });
 
 test('a long text counts the omitted rows and gives the full total', async () => {
   const { runtime, device, request } = await prepareStatement(buildDebits(450));
   await shareAsText(runtime, request);
-  expect(device.sharedItems[0]).toMatch(/and 250 more\n.*Closing balance: ₹450.00 Dr$/s);
+  expect(device.sharedItems[0]).toMatch(
+    /and 250 more\n.*Closing balance \(due from you\): ₹450.00 Dr$/s,
+  );
 });
 
 test('a PDF at the row limit holds every row', async () => {

@@ -60,10 +60,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   scrollContent: {
+    flexGrow: 1,
     gap: SPACING.gap,
     paddingHorizontal: SPACING.screen,
     paddingBottom: DOCK_OVERLAP + SPACING.screen,
   },
-  centered: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.screen },
+  centered: { justifyContent: 'center', paddingTop: SPACING.screen },
   fixedContent: { gap: 10, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.gap },
 });

@@ -16,7 +16,7 @@ export interface Action {
 }
 
 function DisabledReasons({ actions, isCentered }: { actions: Action[]; isCentered?: boolean }) {
-  const reasons = actions.flatMap((action) => action.disabledReason ?? []);
+  const reasons = [...new Set(actions.flatMap((action) => action.disabledReason ?? []))];
   if (reasons.length === 0) return null;
   return (
     <AppText variant="detail" color="muted" isCentered={isCentered}>

@@ -19,13 +19,13 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message });
+  Toast.show({ text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost() {
   const topOffset = useSafeAreaInsets().top + SPACING.gap;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} visibilityTime={6_000} />;
+  return <Toast type="error" config={TOAST_CONFIG} topOffset={topOffset} visibilityTime={6_000} />;
 }
 
 const styles = StyleSheet.create({

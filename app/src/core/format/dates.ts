@@ -34,9 +34,3 @@ export function formatRelativeDateTime(epochMs: number, today: CalendarDay): str
   ];
   return relativeDay ? `${relativeDay}, ${formatTime(epochMs)}` : formatDateTime(epochMs);
 }
-
-/** Examples: "2026", "2026–27". */
-export function formatYearSpan({ from, to }: DateRange): string {
-  const firstYear = from.slice(0, 4);
-  return to.startsWith(firstYear) ? firstYear : `${firstYear}–${to.slice(2, 4)}`;
-}

@@ -1,6 +1,9 @@
 import type { Hundredths } from '@carryfolio/contract/amount';
 import type { LedgerGroup } from '@carryfolio/contract/books';
+import { formatDay } from '../../core/format/dates';
+import { formatCountOf, type MoneyLocale } from '../../core/format/numbers';
 import type { Tone } from '../../theme/tokens';
+import type { Statement } from './ledgerSources';
 
 export const LEDGER_GROUP_STYLES: Record<
   LedgerGroup,
@@ -15,6 +18,15 @@ export const LEDGER_GROUP_STYLES: Record<
 
 export function isPartyGroup(group: LedgerGroup): boolean {
   return group === 'customer' || group === 'supplier';
+}
+
+/** Explains why a statement's closing balance differs from the one in the ledger list. */
+export function describeLaterEntries(
+  { laterEntryCount, range }: Statement,
+  locale: MoneyLocale,
+): string | null {
+  if (laterEntryCount === 0) return null;
+  return `Not included: ${formatCountOf('entry', laterEntryCount, locale)} after ${formatDay(range.to)}`;
 }
 
 /** Returns plain words for a party's balance, or null for a ledger that is not a party. */

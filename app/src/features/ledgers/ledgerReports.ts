@@ -5,8 +5,13 @@ import { joinDetails } from '../../core/format/text';
 import { getLedgerTotals } from '../../local-db/repositories/ledgers';
 import type { LedgerFilter, StatementFilter } from '../../local-db/rows';
 import { defineReport, describeSearch, type ReportReader } from '../sharing/Report';
-import { explainBalance, LEDGER_GROUP_STYLES } from './ledgerLabels';
-import { createLedgerSource, createStatementSource } from './ledgerSources';
+import {
+  describeLaterEntries,
+  explainBalance,
+  isPartyGroup,
+  LEDGER_GROUP_STYLES,
+} from './ledgerLabels';
+import { createLedgerSource, createStatementSource, type Statement } from './ledgerSources';
 
 export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale): ReportReader {
   return defineReport({
@@ -32,7 +37,7 @@ export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale
       title: 'Ledgers',
       filters: [
         filter.group ? LEDGER_GROUP_STYLES[filter.group].pluralLabel : 'All groups',
-        ...describeSearch(filter.search),
+        describeSearch(filter.search),
       ],
       rowCount: ledgerCount,
       totals: [
@@ -42,6 +47,12 @@ export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale
       ],
     }),
   });
+}
+
+/** Addresses the party, who is the usual recipient of a statement. */
+function getClosingLabel({ party, closingBalance }: Statement): string {
+  if (!isPartyGroup(party.group) || closingBalance === 0) return 'Closing balance';
+  return `Closing balance (${closingBalance > 0 ? 'due from you' : 'in your favour'})`;
 }
 
 export function defineStatementReport(filter: StatementFilter, locale: MoneyLocale): ReportReader {
@@ -67,13 +78,16 @@ export function defineStatementReport(filter: StatementFilter, locale: MoneyLoca
     describeSummary: (statement) => ({
       title: 'Ledger Statement',
       subject: statement.party.name,
-      filters: [formatDateRange(filter)],
+      filters: [formatDateRange(filter), describeLaterEntries(statement, locale)],
       rowCount: statement.rowCount,
       opening: { label: 'Opening balance', value: formatBalance(statement.openingBalance, locale) },
       totals: [
         { label: 'Total debit', value: formatMoney(statement.totalDebit, locale) },
         { label: 'Total credit', value: formatMoney(statement.totalCredit, locale) },
-        { label: 'Closing balance', value: formatBalance(statement.closingBalance, locale) },
+        {
+          label: getClosingLabel(statement),
+          value: formatBalance(statement.closingBalance, locale),
+        },
       ],
     }),
   });

@@ -1,5 +1,6 @@
 import type { BillKind } from '@carryfolio/contract/books';
 import type { CalendarDay } from '@carryfolio/contract/calendarDay';
+import { formatCountOf, type MoneyLocale } from '../../core/format/numbers';
 import type { Tone } from '../../theme/tokens';
 import { getDaysOverdue, type OverdueRange } from './ageing';
 
@@ -20,11 +21,12 @@ export function formatOverdueRange({ fromDays, toDays }: OverdueRange): string {
 export function describeDueDate(
   dueDate: CalendarDay,
   today: CalendarDay,
+  locale: MoneyLocale,
 ): { label: string; tone: Tone } {
   if (dueDate > today) return { label: '0 days · not yet due', tone: 'muted' };
   if (dueDate === today) return { label: '0 days · due today', tone: 'info' };
   const dayCount = getDaysOverdue(dueDate, today);
-  const label = `${dayCount} ${dayCount === 1 ? 'day' : 'days'} overdue`;
+  const label = `${formatCountOf('day', dayCount, locale)} overdue`;
   if (dayCount > 90) return { label, tone: 'bad' };
   return { label, tone: dayCount > 60 ? 'action' : 'amber' };
 }

@@ -1,6 +1,11 @@
 import type { CalendarDay } from '@carryfolio/contract/calendarDay';
 import { formatDay } from '../../core/format/dates';
-import { formatCountOf, formatMoney, type MoneyLocale } from '../../core/format/numbers';
+import {
+  formatCount,
+  formatCountOf,
+  formatMoney,
+  type MoneyLocale,
+} from '../../core/format/numbers';
 import type { BillRow, BillTotals } from '../../local-db/rows';
 import {
   defineReport,
@@ -26,7 +31,10 @@ function listBillColumns(today: CalendarDay, locale: MoneyLocale): ColumnDefinit
     {
       label: 'Days overdue',
       kind: 'figure',
-      formatCell: (bill) => String(getDaysOverdue(bill.dueDate, today)),
+      formatCell: (bill) =>
+        bill.dueDate > today
+          ? '0, not yet due'
+          : formatCount(getDaysOverdue(bill.dueDate, today), locale),
     },
     {
       label: 'Pending',
@@ -66,7 +74,7 @@ export function defineBillListReport(filter: OutstandingFilter, locale: MoneyLoc
       filters: [
         `As on ${formatDay(today)}`,
         `Days overdue: ${formatOverdueRange(overdueRange)}`,
-        ...describeSearch(search),
+        describeSearch(search),
       ],
       rowCount: totals.billCount,
       totals: [describeTotal(totals, locale)],

@@ -37,7 +37,7 @@ export function defineProductReport(
     ],
     describeSummary: ({ productCount }) => ({
       title: 'Product List',
-      filters: [`Ordered by ${filter.order}`, ...describeSearch(filter.search)],
+      filters: [`Ordered by ${filter.order}`, describeSearch(filter.search)],
       rowCount: productCount,
       totals: [{ label: 'Items', value: formatCount(productCount, locale) }],
     }),

@@ -19,7 +19,7 @@ interface ReportSummary {
   title: string;
   /** The party that the report is about. */
   subject?: string;
-  filters: string[];
+  filters: (string | null)[];
   /** The number of rows in the whole filter, which can exceed `rows.length`. */
   rowCount: number;
   /** Shown before the first row. */
@@ -73,8 +73,8 @@ export function defineReport<Row, Summary>({
   };
 }
 
-export function describeSearch(search: string): string[] {
-  return search.trim() === '' ? [] : [`Search: “${search.trim()}”`];
+export function describeSearch(search: string): string | null {
+  return search.trim() === '' ? null : `Search: “${search.trim()}”`;
 }
 
 export function isRightAligned({ kind }: Column): boolean {

@@ -5,7 +5,6 @@ import { Icon, type IconName } from '../../components/Icon';
 import { InitialsAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListItem';
-import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { joinDetails, joinSpoken } from '../../core/format/text';
 import { usePagedList } from '../../features/companies/useBooks';
@@ -77,15 +76,14 @@ const ContactListRow = memo(function ContactListRow({ contact }: { contact: Cont
 });
 
 export function AddressBookScreen() {
-  const company = useOpenCompany();
   const [search, setSearch] = useState('');
   const list = usePagedList(createContactSource(search));
   return (
-    <DataScreen title="Address Book" subtitle={company.name}>
-      <FixedContent>
-        <SearchField label="Search name, number, address" value={search} onChange={setSearch} />
-      </FixedContent>
+    <DataScreen title="Address Book">
       <BooksList
+        controls={
+          <SearchField label="Search name, number, address" value={search} onChange={setSearch} />
+        }
         list={list}
         renderRow={(contact) => <ContactListRow contact={contact} />}
         filterKey={search}

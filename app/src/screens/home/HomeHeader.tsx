@@ -6,10 +6,9 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Mark } from '../../components/Mark';
 import { Touchable } from '../../components/Touchable';
-import { formatYearSpan } from '../../core/format/dates';
-import { joinDetails, joinSpoken } from '../../core/format/text';
+import { joinSpoken } from '../../core/format/text';
+import { prefixFinancialYear } from '../../features/companies/companyLabels';
 import { useOpenCompany } from '../../features/companies/useCompany';
-import { getYearRange } from '../../features/ledgers/statementRange';
 import { useSession } from '../../features/session/useSession';
 import { SPACING } from '../../theme/tokens';
 import { useAppNavigation } from '../routes';
@@ -23,18 +22,17 @@ export function HomeHeader() {
   const company = useOpenCompany();
   const session = useSession();
   const { top } = useSafeAreaInsets();
-  const year = formatYearSpan(getYearRange(company));
   return (
     // The card extends under the status bar.
     <Card variant="hero" style={[styles.card, { marginTop: -top, paddingTop: top + SPACING.card }]}>
       <Mark size={44} />
       <Touchable
-        aria-label={joinSpoken('Switch company', company.name, year)}
+        aria-label={joinSpoken('Switch company', prefixFinancialYear(company))}
         onPress={() => navigation.navigate('SwitchCompany')}
         style={styles.switcher}
       >
         <AppText variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {joinDetails(`Hello, ${session?.displayName}`, year)}
+          {prefixFinancialYear(company, `Hello, ${session?.displayName}`)}
         </AppText>
         <Row gap={4}>
           <AppText

@@ -39,17 +39,20 @@ function HeroTile({ title, icon, tone, figure, caption, ageing, onPress }: Tile)
 
 /** Takes half a row, or the whole row when its figure needs the width. */
 function SmallTile({ title, icon, tone, figure, caption, onPress }: Tile) {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.max(
     estimateFigureWidth(figure, TYPOGRAPHY.header.fontSize),
     MIN_CONTENT_WIDTH,
   );
-  const flexBasis = contentWidth * fontScale + 2 * (SPACING.card + 1);
+  const minWidth = Math.min(
+    contentWidth * fontScale + 2 * (SPACING.card + 1),
+    width - 2 * SPACING.screen,
+  );
   return (
     <Card
       label={joinSpoken(title, figure, caption)}
       onPress={onPress}
-      style={[styles.small, { flexBasis }]}
+      style={[styles.small, { minWidth }]}
     >
       <Row gap={8}>
         <IconAvatar icon={icon} tone={tone} size={36} />
@@ -86,5 +89,5 @@ export function TileGrid({ tiles }: { tiles: Tile[] }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   hero: { width: '100%' },
-  small: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  small: { flexGrow: 1, flexBasis: '47%' },
 });

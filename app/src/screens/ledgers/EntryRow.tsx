@@ -54,7 +54,7 @@ export const EntryRow = memo(function EntryRow({ entry, onSelect }: EntryRowProp
         text={joinDetails(date, entry.narration)}
         variant="detail"
         color="muted"
-        numberOfLines={1}
+        numberOfLines={2}
       >
         <AppText variant="detail" color="muted" isFigure>
           {balance}

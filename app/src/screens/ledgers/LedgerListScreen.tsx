@@ -5,7 +5,6 @@ import { Chip, ChipGroup } from '../../components/Chips';
 import { Amount } from '../../components/figures';
 import { InitialsAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListItem';
-import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SplitLine } from '../../components/SplitLine';
 import { formatBalance } from '../../core/format/numbers';
@@ -57,23 +56,24 @@ export function LedgerListScreen() {
   return (
     <DataScreen
       title="Ledgers"
-      subtitle={company.name}
       action={<ShareButton readReport={defineLedgerListReport(filter, company)} />}
     >
-      <FixedContent>
-        <SearchField label="Search ledgers" value={search} onChange={setSearch} />
-        <ChipGroup label="Ledger group" scrolls>
-          {GROUP_OPTIONS.map((option) => (
-            <Chip
-              key={option}
-              label={option ? LEDGER_GROUP_STYLES[option].pluralLabel : 'All'}
-              isSelected={option === group}
-              onPress={() => setGroup(option)}
-            />
-          ))}
-        </ChipGroup>
-      </FixedContent>
       <BooksList
+        controls={
+          <>
+            <SearchField label="Search ledgers" value={search} onChange={setSearch} />
+            <ChipGroup label="Ledger group" scrolls>
+              {GROUP_OPTIONS.map((option) => (
+                <Chip
+                  key={option}
+                  label={option ? LEDGER_GROUP_STYLES[option].pluralLabel : 'All'}
+                  isSelected={option === group}
+                  onPress={() => setGroup(option)}
+                />
+              ))}
+            </ChipGroup>
+          </>
+        }
         list={list}
         renderRow={(ledger) => <LedgerListRow ledger={ledger} />}
         filterKey={JSON.stringify(filter)}

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/Screen';
 import { formatDateRange } from '../../core/format/dates';
 import { formatBalance } from '../../core/format/numbers';
+import { joinDetails } from '../../core/format/text';
 import { usePagedList } from '../../features/companies/useBooks';
 import { useOpenCompany } from '../../features/companies/useCompany';
 import { LEDGER_GROUP_STYLES } from '../../features/ledgers/ledgerLabels';
@@ -19,6 +20,7 @@ import {
 } from '../../features/ledgers/statementRange';
 import { useToday } from '../../features/runtime/useRuntime';
 import { useSetting } from '../../features/settings/useSetting';
+import type { Party } from '../../local-db/rows';
 import type { ScreenProps } from '../routes';
 import { BooksList } from '../shared/BooksList';
 import { DataScreen } from '../shared/StackScreen';
@@ -27,6 +29,11 @@ import { RangeControls, type RangeSelection } from './RangeControls';
 import { StatementDock } from './StatementDock';
 import { StatementHero } from './StatementHero';
 
+/** The number tells apart two parties with the same name. */
+function describeParty({ group, mobile, phone }: Party): string {
+  return joinDetails(LEDGER_GROUP_STYLES[group].label, (mobile ?? phone)?.display);
+}
+
 function StatementFooter({ statement }: { statement: Statement }) {
   const company = useOpenCompany();
   return (
@@ -34,9 +41,7 @@ function StatementFooter({ statement }: { statement: Statement }) {
       {statement.rowCount === 0 && (
         <ListItem>
           <ListRow>
-            <AppText color="muted">
-              No entries on these dates. Choose a longer period to see more.
-            </AppText>
+            <AppText color="muted">No entries on these dates.</AppText>
           </ListRow>
         </ListItem>
       )}
@@ -70,7 +75,7 @@ export function LedgerStatementScreen({ route }: ScreenProps<'LedgerStatement'>)
 
   const heading = {
     title: statement?.party.name ?? 'Ledger Statement',
-    subtitle: statement ? LEDGER_GROUP_STYLES[statement.party.group].label : undefined,
+    subtitle: statement ? describeParty(statement.party) : undefined,
   };
   const rangeControls = (
     <RangeControls range={range} selection={selection} onChange={setSelection} />

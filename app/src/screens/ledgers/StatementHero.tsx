@@ -7,14 +7,15 @@ import { FigureGroup, HeroFigure } from '../../components/figures';
 import { Pill } from '../../components/Pill';
 import { SplitLine } from '../../components/SplitLine';
 import { formatDay } from '../../core/format/dates';
-import { formatBalance, formatCountOf, formatMoney } from '../../core/format/numbers';
+import { formatBalance, formatMoney } from '../../core/format/numbers';
 import { useOpenCompany } from '../../features/companies/useCompany';
-import { explainBalance } from '../../features/ledgers/ledgerLabels';
+import { describeLaterEntries, explainBalance } from '../../features/ledgers/ledgerLabels';
 import type { Statement } from '../../features/ledgers/ledgerSources';
 
 export const StatementHero = memo(function StatementHero({ statement }: { statement: Statement }) {
   const company = useOpenCompany();
-  const { closingBalance, laterEntryCount } = statement;
+  const { closingBalance } = statement;
+  const laterEntriesNote = describeLaterEntries(statement, company);
   const meaning = explainBalance(statement.party.group, closingBalance);
   const endDate = formatDay(statement.range.to);
   return (
@@ -34,9 +35,9 @@ export const StatementHero = memo(function StatementHero({ statement }: { statem
           { label: 'Credit', value: formatMoney(statement.totalCredit, company) },
         ]}
       />
-      {laterEntryCount > 0 && (
+      {laterEntriesNote !== null && (
         <AppText variant="detail" color="info">
-          Not included: {formatCountOf('entry', laterEntryCount, company)} after {endDate}.
+          {laterEntriesNote}
         </AppText>
       )}
     </Card>

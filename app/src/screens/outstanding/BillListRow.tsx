@@ -18,8 +18,9 @@ interface BillListRowProps {
 }
 
 export const BillListRow = memo(function BillListRow({ bill, onSelectParty }: BillListRowProps) {
-  const amount = formatMoney(bill.pendingAmount, useOpenCompany());
-  const dueStatus = describeDueDate(bill.dueDate, useToday());
+  const company = useOpenCompany();
+  const amount = formatMoney(bill.pendingAmount, company);
+  const dueStatus = describeDueDate(bill.dueDate, useToday(), company);
   const title = onSelectParty ? bill.partyName : bill.billNo || 'Bill';
   const origin = joinDetails(onSelectParty && bill.billNo, formatDay(bill.billDate));
   const due = `Due ${formatDay(bill.dueDate)}`;

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dock } from '../../components/Dock';
 import { Column, Row } from '../../components/layout';
-import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { formatCountOf, formatMoney } from '../../core/format/numbers';
 import { joinDetails, joinSpoken } from '../../core/format/text';
@@ -70,14 +69,15 @@ export function BillListScreen({ route, navigation }: ScreenProps<'BillList'>) {
   return (
     <DataScreen
       title={BILL_KIND_LABELS[kind].title}
-      subtitle={company.name}
       action={<ShareButton readReport={defineBillListReport(filter, company)} />}
     >
-      <FixedContent>
-        <SearchField label="Search party or bill" value={search} onChange={setSearch} />
-        <OverdueChips range={overdueRange} onChange={setOverdueRange} />
-      </FixedContent>
       <BooksList
+        controls={
+          <>
+            <SearchField label="Search party or bill" value={search} onChange={setSearch} />
+            <OverdueChips range={overdueRange} onChange={setOverdueRange} />
+          </>
+        }
         list={list}
         renderRow={(bill) => <BillListRow bill={bill} onSelectParty={openParty} />}
         filterKey={JSON.stringify(filter)}

@@ -6,17 +6,17 @@ import { FigureGroup, HeroFigure } from '../../components/figures';
 import { Column } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { SplitLine } from '../../components/SplitLine';
-import { formatCount, formatCountOf, formatMoney } from '../../core/format/numbers';
+import { formatCount, formatMoney } from '../../core/format/numbers';
 import { usePagedList } from '../../features/companies/useBooks';
 import { useOpenCompany } from '../../features/companies/useCompany';
-import { getDaysOverdue } from '../../features/outstanding/ageing';
 import { createPartySource, type PartyOutstanding } from '../../features/outstanding/billSources';
-import { BILL_KIND_LABELS } from '../../features/outstanding/outstandingLabels';
+import { BILL_KIND_LABELS, describeDueDate } from '../../features/outstanding/outstandingLabels';
 import {
   definePartyReport,
   describeOverdueSplit,
 } from '../../features/outstanding/outstandingReports';
 import { useToday } from '../../features/runtime/useRuntime';
+import type { BillRow } from '../../local-db/rows';
 import { SPACING } from '../../theme/tokens';
 import { useAppNavigation, type ScreenProps } from '../routes';
 import { BooksList } from '../shared/BooksList';
@@ -30,14 +30,18 @@ import { BillListRow } from './BillListRow';
 interface PartySummaryProps {
   kind: BillKind;
   outstanding: PartyOutstanding;
-  maxDaysOverdue: number;
+  oldestBill: BillRow | undefined;
 }
 
-function PartySummary({ kind, outstanding, maxDaysOverdue }: PartySummaryProps) {
+function PartySummary({ kind, outstanding, oldestBill }: PartySummaryProps) {
   const { party, total, billCount } = outstanding;
   const navigation = useAppNavigation();
   const company = useOpenCompany();
   const { getCallAction } = useContactActions();
+
+  const today = useToday();
+  const oldestStatus =
+    oldestBill && oldestBill.dueDate < today && describeDueDate(oldestBill.dueDate, today, company);
 
   const links: Action[] = [];
   if (company.modules.includes('ledgers')) {
@@ -53,9 +57,7 @@ function PartySummary({ kind, outstanding, maxDaysOverdue }: PartySummaryProps) 
     <Column style={styles.summary}>
       <Card variant="hero">
         <SplitLine text={BILL_KIND_LABELS[kind].total} variant="detail" color="muted">
-          {maxDaysOverdue > 0 && (
-            <Pill tone="action" label={`Oldest ${formatCountOf('day', maxDaysOverdue, company)}`} />
-          )}
+          {oldestStatus && <Pill tone={oldestStatus.tone} label={`Oldest ${oldestStatus.label}`} />}
         </SplitLine>
         <HeroFigure value={formatMoney(total, company)} />
         <FigureGroup
@@ -79,7 +81,6 @@ export function PartyOutstandingScreen({ route, navigation }: ScreenProps<'Party
   const list = usePagedList(createPartySource(filter));
   const sharing = useSharing(definePartyReport(filter, company));
   const outstanding = list.summary;
-  const maxDaysOverdue = getDaysOverdue(list.rows[0]?.dueDate ?? today, today);
 
   const actions = [...sharing.actions];
   if (kind === 'receivable' && company.modules.includes('sms')) {
@@ -100,7 +101,7 @@ export function PartyOutstandingScreen({ route, navigation }: ScreenProps<'Party
         renderRow={(bill) => <BillListRow bill={bill} />}
         header={
           outstanding && (
-            <PartySummary kind={kind} outstanding={outstanding} maxDaysOverdue={maxDaysOverdue} />
+            <PartySummary kind={kind} outstanding={outstanding} oldestBill={list.rows[0]} />
           )
         }
         emptyState={NO_BILLS}

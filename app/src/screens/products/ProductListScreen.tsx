@@ -3,7 +3,6 @@ import { AppText } from '../../components/AppText';
 import { FigureGroup } from '../../components/figures';
 import { ListRow } from '../../components/ListItem';
 import { Pill } from '../../components/Pill';
-import { FixedContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SplitLine } from '../../components/SplitLine';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -46,7 +45,7 @@ const ProductListRow = memo(function ProductListRow({ product }: { product: Prod
             <SplitLine text={product.name} variant="row">
               <Pill label={stock} tone={warning ? 'bad' : 'good'} />
             </SplitLine>
-            <SplitLine text={product.code} variant="detail" color="muted">
+            <SplitLine text={product.code && `Code ${product.code}`} variant="detail" color="muted">
               <AppText variant="badge" color="bad">
                 {warning}
               </AppText>
@@ -91,10 +90,8 @@ export function ProductListScreen() {
       )}
       action={shareButton}
     >
-      <FixedContent>
-        <SearchField label="Search name or code" value={search} onChange={setSearch} />
-      </FixedContent>
       <BooksList
+        controls={<SearchField label="Search name or code" value={search} onChange={setSearch} />}
         list={list}
         renderRow={(product) => <ProductListRow product={product} />}
         filterKey={search}

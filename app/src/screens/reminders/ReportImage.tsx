@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   highlighted: { backgroundColor: getTint(colors.action) },
   cell: { padding: 6 },
   rightAligned: { textAlign: 'right' },
-  total: { justifyContent: 'space-between' },
+  total: { alignSelf: 'flex-end', justifyContent: 'space-between', minWidth: '60%' },
   watermarkLayer: { alignItems: 'center', justifyContent: 'center' },
   watermark: {
     width: WATERMARK_WIDTH,

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { FixedContent } from '../../components/Screen';
+import { Column } from '../../components/layout';
 import { showErrorToast } from '../../components/toast';
 import { MESSAGING_UNAVAILABLE_MESSAGE } from '../../features/contacts/contactTargets';
 import type { Reminder } from '../../features/reminders/reminder';
@@ -54,7 +54,7 @@ export function SendButtons({ reminder, text }: { reminder: Reminder; text: stri
   return (
     <>
       <ReportImage ref={imageRef} report={reminder.imageReport} hasWatermark={hasWatermark} />
-      <FixedContent>
+      <Column gap={10} style={styles.buttons}>
         <ButtonRow>
           <Button
             label="Send MMS"
@@ -77,7 +77,9 @@ export function SendButtons({ reminder, text }: { reminder: Reminder; text: stri
           isDisabled={isDisabled}
           onPress={() => sendReminder('sms')}
         />
-      </FixedContent>
+      </Column>
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: 'auto' } });

@@ -83,6 +83,12 @@ export function SendReminderScreen({ route, navigation }: ScreenProps<'SendRemin
     >
       <ScrollContent>
         <Recipient reminder={reminder} />
+        {today > company.fyEnd && (
+          <Notice
+            tone="amber"
+            message="This financial year has ended. Check the current year for later payments before you send."
+          />
+        )}
         {text === null ? (
           <NoTemplates onCreate={openEditor} />
         ) : (
@@ -101,8 +107,8 @@ export function SendReminderScreen({ route, navigation }: ScreenProps<'SendRemin
             <MessagePreview text={text} caption="MMS adds a picture of the pending bills" />
           </>
         )}
+        <SendButtons reminder={reminder} text={text} />
       </ScrollContent>
-      <SendButtons reminder={reminder} text={text} />
     </DataScreen>
   );
 }

@@ -42,7 +42,8 @@ export function SignInScreen() {
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(credentialsSchema),
-    defaultValues: { userId: session?.userId ?? '', password: '' },
+    // Unlike defaultValues, this clears the user ID when a sign-out finishes after the first render.
+    values: { userId: session?.userId ?? '', password: '' },
   });
 
   const submitForm = handleSubmit(async (credentials) => {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader, type ScreenHeaderProps } from '../../components/ScreenHeader';
+import { prefixFinancialYear } from '../../features/companies/companyLabels';
+import { useOpenCompany } from '../../features/companies/useCompany';
 import { useAppNavigation } from '../routes';
 import { SyncBadge } from './SyncBadge';
 
@@ -17,10 +19,11 @@ export function StackScreen({ children, ...headerProps }: StackScreenProps) {
   );
 }
 
-/** A screen that shows accounting data, and so must say when that data may be out of date. */
-export function DataScreen({ children, ...headerProps }: StackScreenProps) {
+/** A screen of accounting data. It names the financial year and warns when data may be old. */
+export function DataScreen({ subtitle, children, ...headerProps }: StackScreenProps) {
+  const company = useOpenCompany();
   return (
-    <StackScreen {...headerProps}>
+    <StackScreen subtitle={prefixFinancialYear(company, subtitle)} {...headerProps}>
       <SyncBadge />
       {children}
     </StackScreen>

@@ -1,3 +1,5 @@
+import { readFirstPage } from '@carryfolio/app/src/features/companies/ListSource';
+import { createBillSource } from '@carryfolio/app/src/features/outstanding/billSources';
 import { listBills } from '@carryfolio/app/src/local-db/repositories/bills';
 import { findParty, listContacts } from '@carryfolio/app/src/local-db/repositories/contacts';
 import { listLedgers } from '@carryfolio/app/src/local-db/repositories/ledgers';
@@ -14,12 +16,20 @@ describe.each([0, 199, 200, 201, 5_001])('%i rows with equal sort keys', async (
     code: 'Same',
     ledgerId: 'owner',
   }));
-  const { readAllRows } = await cacheBooks({
+  const { readAllRows, runQuery } = await cacheBooks({
     ledgers: [...rows, { id: 'owner', group: 'other' }],
     entries: rows,
     products: rows,
     bills: rows,
     contacts: rows,
+  });
+
+  test('the total shown with the first page covers every bill', async () => {
+    const { summary } = await runQuery(
+      readFirstPage,
+      createBillSource({ kind: 'receivable', today: '2026-10-15' }),
+    );
+    expect(summary).toMatchObject({ billCount: rowCount, total: rowCount * 100_00 });
   });
 
   test.each([

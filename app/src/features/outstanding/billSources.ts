@@ -1,4 +1,5 @@
 import type { Hundredths } from '@carryfolio/contract/amount';
+import { getNextCursor } from '../../local-db/paging';
 import { getBillTotals, listBills } from '../../local-db/repositories/bills';
 import { findParty } from '../../local-db/repositories/contacts';
 import type { BillRow, BillTotals, Party } from '../../local-db/rows';
@@ -24,21 +25,22 @@ export interface PartyOutstanding extends Ageing {
   overdueTotal: Hundredths;
 }
 
-function sumBills(bills: BillRow[]): BillTotals {
-  return {
-    billCount: bills.length,
-    total: bills.reduce((sum, bill) => sum + bill.pendingAmount, 0),
-  };
-}
-
 export function createBillSource(filter: OutstandingFilter): ListSource<BillRow, BillSummary> {
   const billFilter = toBillFilter(filter);
   return {
     key: ['bills', filter],
-    readSummary: async (reader, allRows) => ({
-      ...(allRows ? sumBills(allRows) : await getBillTotals(reader, billFilter)),
-      overdueRange: filter.overdueRange ?? ALL_DAYS,
-    }),
+    async readSummary(reader, firstRows) {
+      const cursor = firstRows ? getNextCursor(firstRows) : null;
+      const totals =
+        cursor === undefined
+          ? { billCount: 0, total: 0 }
+          : await getBillTotals(reader, billFilter, cursor);
+      for (const bill of firstRows ?? []) {
+        totals.billCount += 1;
+        totals.total += bill.pendingAmount;
+      }
+      return { ...totals, overdueRange: filter.overdueRange ?? ALL_DAYS };
+    },
     readRows: (reader, after) => listBills(reader, billFilter, after),
   };
 }

@@ -1,4 +1,5 @@
 import { formatCount, formatMoney, type MoneyLocale } from '../../core/format/numbers';
+import { countProducts } from '../../local-db/repositories/products';
 import type { ProductFilter, ProductRow } from '../../local-db/rows';
 import {
   defineReport,
@@ -24,7 +25,10 @@ export function defineProductReport(
     ({ field }) => options.includesPurchaseRates || field !== 'purchaseRate',
   );
   return defineReport({
-    source: createProductSource(filter),
+    source: {
+      ...createProductSource(filter),
+      readSummary: (reader) => countProducts(reader, filter.search),
+    },
     columns: [
       { label: 'Code', kind: 'text', formatCell: (row) => row.code },
       { label: 'Product', kind: 'text', formatCell: (row) => row.name },
@@ -35,7 +39,7 @@ export function defineProductReport(
         formatCell: (row) => formatMoney(row[field], locale),
       })),
     ],
-    describeSummary: ({ productCount }) => ({
+    describeSummary: (productCount) => ({
       title: 'Product List',
       filters: [`Ordered by ${filter.order}`, describeSearch(filter.search)],
       rowCount: productCount,

@@ -3,8 +3,12 @@ import type { SnapshotReader } from '../Cache';
 import { PAGE_SIZE, type BillFilter, type BillRow, type BillTotals } from '../rows';
 import { matchSearch, selectOneRow, selectLedgerColumn, selectRows, type Condition } from './query';
 
-function matchFilter({ kind, dueDates, search = '', ledgerId }: BillFilter): Condition[] {
+function matchFilter(
+  { kind, dueDates, search = '', ledgerId }: BillFilter,
+  after: BillRow | null,
+): Condition[] {
   const conditions: Condition[] = [['kind = ?', kind], ...matchSearch(search)];
+  if (after) conditions.push(['(due_date, position) > (?, ?)', after.dueDate, after.position]);
   if (dueDates?.from) conditions.push(['due_date >= ?', dueDates.from]);
   if (dueDates?.to) conditions.push(['due_date <= ?', dueDates.to]);
   if (ledgerId !== undefined) conditions.push(['ledger_id = ?', ledgerId]);
@@ -27,16 +31,23 @@ export function listBills(
            bill_no AS billNo, bill_date AS billDate, due_date AS dueDate,
            pending_amount AS pendingAmount
     FROM ${getSource(filter)}`;
-  const conditions = matchFilter(filter);
-  if (after) conditions.unshift(['(due_date, position) > (?, ?)', after.dueDate, after.position]);
-  return selectRows(reader, select, conditions, `ORDER BY due_date, position LIMIT ${PAGE_SIZE}`);
+  return selectRows(
+    reader,
+    select,
+    matchFilter(filter, after),
+    `ORDER BY due_date, position LIMIT ${PAGE_SIZE}`,
+  );
 }
 
-export function getBillTotals(reader: SnapshotReader, filter: BillFilter): Promise<BillTotals> {
+export function getBillTotals(
+  reader: SnapshotReader,
+  filter: BillFilter,
+  after: BillRow | null = null,
+): Promise<BillTotals> {
   const select = `
     SELECT count(*) AS billCount, coalesce(sum(pending_amount), 0) AS total
     FROM ${getSource(filter)}`;
-  return selectOneRow(reader, select, matchFilter(filter));
+  return selectOneRow(reader, select, matchFilter(filter, after));
 }
 
 export async function countParties(reader: SnapshotReader, kind: BillKind): Promise<number> {

@@ -65,6 +65,7 @@ export function ProductListScreen() {
   const [includesPurchaseRates, setIncludesPurchaseRates] = useState(false);
   const filter = { search, order };
   const list = usePagedList(createProductSource(filter));
+  const productCount = list.summary?.productCount ?? null;
 
   const shareButton = (
     <ShareButton
@@ -85,7 +86,7 @@ export function ProductListScreen() {
     <DataScreen
       title="Products"
       subtitle={joinDetails(
-        list.summary && formatCountOf('item', list.summary.productCount, company),
+        productCount !== null && formatCountOf('item', productCount, company),
         `by ${order}`,
       )}
       action={shareButton}

@@ -56,7 +56,7 @@ export function buildStylesheet(columns: Column[], widths: number[], fonts: Prin
     ${columnRules.join('\n')}
     .row.labels > p { font-family: inherit; }
     .opening > :last-child, .total > :last-child { ${FIGURE_FONT} }
-    .totals { width: 380px; margin: ${TOTALS_GAP}px 0 0 auto; line-height: ${getRowHeight(1)}px; }
+    .totals { width: 440px; margin: ${TOTALS_GAP}px 0 0 auto; line-height: ${getRowHeight(1)}px; }
     .total:last-child { background: ${getTint(colors.action)}; font-size: 13px; font-weight: 600; }
     footer { position: absolute; right: ${PAGE.padding}px; bottom: ${PAGE.padding}px; left: ${PAGE.padding}px; }
     .watermark { position: absolute; top: 50%; left: 50%; opacity: ${WATERMARK_OPACITY}; text-align: center;

@@ -16,6 +16,9 @@ import {
 } from './gzipFraming';
 import { selectSnapshotParts, type SnapshotPart } from './snapshotParts';
 
+/** PostgreSQL encodes one chunk while this process decodes another. */
+const PARALLEL_READ_COUNT = 4;
+
 export interface Permission {
   companyId: string;
   userId: string;
@@ -61,11 +64,17 @@ function listSegments(snapshot: SnapshotMetadata, permission: Permission): Segme
   return [Buffer.from(`${unclosedHeader}\n`), ...body, Buffer.from(SNAPSHOT_SUFFIX)];
 }
 
+async function* readStoredPart({ chunkIndexes }: StoredPart, readChunk: ChunkReader) {
+  for (let start = 0; start < chunkIndexes.length; start += PARALLEL_READ_COUNT) {
+    yield* await Promise.all(chunkIndexes.slice(start, start + PARALLEL_READ_COUNT).map(readChunk));
+  }
+}
+
 async function* generateGzipChunks(segments: Segment[], readChunk: ChunkReader) {
   yield GZIP_HEADER;
   for (const segment of segments) {
     if (Buffer.isBuffer(segment)) yield deflateSegment(segment);
-    else for (const chunkIndex of segment.chunkIndexes) yield await readChunk(chunkIndex);
+    else yield* readStoredPart(segment, readChunk);
   }
   const checksums = segments.map((segment) =>
     Buffer.isBuffer(segment) ? computeChecksum(segment) : segment,

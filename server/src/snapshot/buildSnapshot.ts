@@ -13,7 +13,7 @@ import {
 import { selectSnapshotParts, type SnapshotPart } from './snapshotParts';
 import { buildSnapshotRows } from './snapshotRows';
 
-/** In characters before compression. A download holds about one chunk in memory at a time. */
+/** In characters before compression. A download holds a few chunks in memory at a time. */
 const CHUNK_LENGTH = 1024 * 1024;
 
 export interface StoredPart extends Checksum {

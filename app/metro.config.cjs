@@ -9,4 +9,11 @@ config.resolver.blockList = [
   /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,
 ];
 
+// Metro caches modules with these values inlined. Without this, a build can get an earlier server.
+config.cacheVersion = [
+  config.cacheVersion,
+  process.env.EXPO_PUBLIC_SERVER_URL,
+  process.env.EXPO_PUBLIC_SENTRY_DSN,
+].join();
+
 module.exports = config;

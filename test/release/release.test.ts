@@ -5,7 +5,8 @@ import { runExpo } from '@carryfolio/dev/launcher/expo';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 const ENVIRONMENT = {
-  EXPO_PUBLIC_SERVER_URL: 'https://release-check.example',
+  // Differs on each run, so that an address from Metro's cache fails the test.
+  EXPO_PUBLIC_SERVER_URL: `https://release-${Date.now()}.example`,
   EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1',
 };
 const EXPORT_DIRECTORY = 'app/dist';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/tokens';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconAvatar } from './Avatar';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { ListRow } from './ListItem';
+import { TitleBlock } from './TitleBlock';
 
 export interface MenuRowProps {
   icon: IconName;
@@ -21,14 +21,7 @@ export function MenuRow({ icon, tone = 'action', label, detail, onPress, childre
   return (
     <ListRow leading={<IconAvatar icon={icon} tone={tone} />} onPress={onPress}>
       <Row gap={8} wraps>
-        <Column gap={2} style={styles.text}>
-          <AppText variant="row">{label}</AppText>
-          {!!detail && (
-            <AppText variant="detail" color="muted">
-              {detail}
-            </AppText>
-          )}
-        </Column>
+        <TitleBlock title={label} detail={detail} style={styles.text} />
         {children}
         {onPress && <Icon name="chevron-forward-outline" color="muted" />}
       </Row>

@@ -3,10 +3,11 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { InitialsAvatar } from '../../components/Avatar';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
+import { TitleBlock } from '../../components/TitleBlock';
 import { formatDateRange } from '../../core/format/dates';
 import { joinSpoken } from '../../core/format/text';
 import { getYearRange } from '../../features/ledgers/statementRange';
@@ -29,12 +30,7 @@ export function CompanyCard({ company, onPress }: { company: CachedCompany; onPr
     >
       <Row>
         <InitialsAvatar name={company.name} tone="action" />
-        <Column gap={3} isFlexible>
-          <AppText variant="row">{company.name}</AppText>
-          <AppText variant="detail" color="muted">
-            {year}
-          </AppText>
-        </Column>
+        <TitleBlock title={company.name} detail={year} isFlexible />
         <Icon name="chevron-forward-outline" color="muted" />
       </Row>
       {download ? (

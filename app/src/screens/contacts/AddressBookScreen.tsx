@@ -6,6 +6,7 @@ import { InitialsAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListItem';
 import { SearchField } from '../../components/SearchField';
+import { TitleBlock } from '../../components/TitleBlock';
 import { joinDetails, joinSpoken } from '../../core/format/text';
 import { usePagedList } from '../../features/companies/useBooks';
 import { useOpenCompany } from '../../features/companies/useCompany';
@@ -50,12 +51,7 @@ const ContactListRow = memo(function ContactListRow({ contact }: { contact: Cont
         >
           <Row>
             <InitialsAvatar name={contact.name} tone={group.tone} />
-            <Column gap={2} isFlexible>
-              <AppText variant="row">{contact.name}</AppText>
-              <AppText variant="detail" color="muted">
-                {ledger}
-              </AppText>
-            </Column>
+            <TitleBlock title={contact.name} detail={ledger} isFlexible />
           </Row>
           {details.map(({ icon, label, value }) => (
             <Row key={label} gap={8}>

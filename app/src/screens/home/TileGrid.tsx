@@ -5,6 +5,7 @@ import { estimateFigureWidth, HeroFigure } from '../../components/figures';
 import { Icon } from '../../components/Icon';
 import { IconAvatar } from '../../components/Avatar';
 import { Column, Row } from '../../components/layout';
+import { TitleBlock } from '../../components/TitleBlock';
 import { joinSpoken } from '../../core/format/text';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { AgeingBreakdown } from '../outstanding/AgeingBreakdown';
@@ -23,12 +24,7 @@ function HeroTile({ title, icon, tone, figure, caption, ageing, onPress }: Tile)
     >
       <Row>
         <IconAvatar icon={icon} tone={tone} />
-        <Column gap={2} isFlexible>
-          <AppText variant="row">{title}</AppText>
-          <AppText variant="detail" color="muted">
-            {caption}
-          </AppText>
-        </Column>
+        <TitleBlock title={title} detail={caption} isFlexible />
         <Icon name="chevron-forward-outline" color="muted" />
       </Row>
       <HeroFigure value={figure} />

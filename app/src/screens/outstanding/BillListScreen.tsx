@@ -2,8 +2,9 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dock } from '../../components/Dock';
-import { Column, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { SearchField } from '../../components/SearchField';
+import { TitleBlock } from '../../components/TitleBlock';
 import { formatCountOf, formatMoney } from '../../core/format/numbers';
 import { joinDetails, joinSpoken } from '../../core/format/text';
 import { usePagedList } from '../../features/companies/useBooks';
@@ -39,12 +40,7 @@ function TotalDock({ summary }: { summary: BillSummary }) {
         wraps
         style={styles.total}
       >
-        <Column gap={2}>
-          <AppText variant="row">Total</AppText>
-          <AppText variant="detail" color="muted">
-            {scope}
-          </AppText>
-        </Column>
+        <TitleBlock title="Total" detail={scope} />
         <AppText variant="total" isFigure maxFontSizeMultiplier={1.1}>
           {total}
         </AppText>

@@ -1,6 +1,6 @@
 import type { SnapshotReader } from '../../local-db/Cache';
 
-/** One filtered list. A screen and its report read the same source, so their figures agree. */
+/** One filtered list. A screen and its report run the same queries, so their figures agree. */
 export interface ListSource<Row, Summary> {
   /** Identifies the list and its filter. */
   key: unknown[];

@@ -3,7 +3,7 @@ import type { LedgerGroup } from '@carryfolio/contract/books';
 import { formatDay } from '../../core/format/dates';
 import { formatCountOf, type MoneyLocale } from '../../core/format/numbers';
 import type { Tone } from '../../theme/tokens';
-import type { Statement } from './ledgerSources';
+import type { PartyStatement } from './ledgerSources';
 
 export const LEDGER_GROUP_STYLES: Record<
   LedgerGroup,
@@ -22,7 +22,7 @@ export function isPartyGroup(group: LedgerGroup): boolean {
 
 /** Explains why a statement's closing balance differs from the one in the ledger list. */
 export function describeLaterEntries(
-  { laterEntryCount, range }: Statement,
+  { laterEntryCount, range }: PartyStatement,
   locale: MoneyLocale,
 ): string | null {
   if (laterEntryCount === 0) return null;

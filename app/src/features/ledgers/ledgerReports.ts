@@ -3,7 +3,8 @@ import { formatDateRange, formatDay } from '../../core/format/dates';
 import { formatBalance, formatMoney, type MoneyLocale } from '../../core/format/numbers';
 import { joinDetails } from '../../core/format/text';
 import { getLedgerTotals } from '../../local-db/repositories/ledgers';
-import type { LedgerFilter, StatementFilter } from '../../local-db/rows';
+import { listStatementRows } from '../../local-db/repositories/statements';
+import type { LedgerFilter, StatementFilter, StatementRow } from '../../local-db/rows';
 import { defineReport, describeSearch, type ReportReader } from '../sharing/Report';
 import {
   describeLaterEntries,
@@ -11,7 +12,7 @@ import {
   isPartyGroup,
   LEDGER_GROUP_STYLES,
 } from './ledgerLabels';
-import { createLedgerSource, createStatementSource, type Statement } from './ledgerSources';
+import { createLedgerSource, readPartyStatement, type PartyStatement } from './ledgerSources';
 
 export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale): ReportReader {
   return defineReport({
@@ -50,7 +51,7 @@ export function defineLedgerListReport(filter: LedgerFilter, locale: MoneyLocale
 }
 
 /** Addresses the party, who is the usual recipient of a statement. */
-function getClosingLabel({ party, closingBalance }: Statement): string {
+function getClosingLabel({ party, closingBalance }: PartyStatement): string {
   if (!isPartyGroup(party.group) || closingBalance === 0) return 'Closing balance';
   return `Closing balance (${closingBalance > 0 ? 'due from you' : 'in your favour'})`;
 }
@@ -58,7 +59,10 @@ function getClosingLabel({ party, closingBalance }: Statement): string {
 export function defineStatementReport(filter: StatementFilter, locale: MoneyLocale): ReportReader {
   const formatNonZero = (amount: Hundredths) => (amount === 0 ? '' : formatMoney(amount, locale));
   return defineReport({
-    source: createStatementSource(filter),
+    source: {
+      readSummary: (reader) => readPartyStatement(reader, filter),
+      readRows: (reader, after: StatementRow | null) => listStatementRows(reader, filter, after),
+    },
     columns: [
       { label: 'Date', kind: 'date', formatCell: (row) => formatDay(row.date) },
       {

@@ -43,7 +43,7 @@ export interface ColumnDefinition<Row> extends Column {
 }
 
 interface ReportDefinition<Row, Summary> {
-  source: ListSource<Row, Summary>;
+  source: Omit<ListSource<Row, Summary>, 'key'>;
   columns: ColumnDefinition<NoInfer<Row>>[];
   describeSummary(summary: Summary): ReportSummary;
 }

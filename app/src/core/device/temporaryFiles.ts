@@ -1,8 +1,9 @@
+import { MILLISECONDS_PER_DAY } from '@carryfolio/contract/calendarDay';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { TemporaryFiles } from '../services';
 
 /** A mail or messaging app may read an attachment only when it next has a connection. */
-const RETENTION_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = MILLISECONDS_PER_DAY;
 
 const getRootDirectory = () => new Directory(Paths.cache, 'outgoing');
 

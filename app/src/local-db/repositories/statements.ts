@@ -67,10 +67,12 @@ async function readEntries(
     ],
     'ORDER BY cumulative_count',
   );
-  let entries: LedgerEntry<string>[] = [];
+  const entries: LedgerEntry<string>[] = [];
   for (const { endPosition, entriesJson } of pages) {
     if (entries.length >= count) break;
-    entries = entries.concat(JSON.parse(entriesJson)).slice(-(endPosition - position));
+    const pageEntries: LedgerEntry<string>[] = JSON.parse(entriesJson);
+    const startPosition = endPosition - pageEntries.length;
+    entries.push(...pageEntries.slice(Math.max(position - startPosition, 0)));
   }
   return entries.slice(0, count);
 }
